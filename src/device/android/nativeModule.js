@@ -1,0 +1,4 @@
+import { requireNativeModule } from "expo";
+
+/** Defined by ScreenFilterModule.kt in modules/screen-filter. */
+export const nativeModule = requireNativeModule("ScreenFilter");
