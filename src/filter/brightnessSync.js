@@ -1,0 +1,67 @@
+import {
+    selectActiveValues,
+    selectHasSavedBrightness,
+    selectIsDenied,
+    selectIsGranted
+} from "@/state/selectors";
+import { filterChanged } from "@/state/slices/filter";
+
+/** Returns a function that lowers or restores the system brightness to match the state. */
+export function createBrightnessSync({ devices: { brightness }, store, persistence }) {
+    const { dispatch, getState } = store;
+    let isCaptureUnsaved = false;
+
+    async function captureOriginal() {
+        const level = await brightness.get();
+        const isAuto =
+            getState().filter.savedAutoBrightness ?? (await brightness.getAuto());
+        isCaptureUnsaved = true;
+        dispatch(
+            filterChanged({ savedSystemBrightness: level, savedAutoBrightness: isAuto })
+        );
+    }
+
+    async function lowerBrightness(targetLevel) {
+        if (getState().filter.savedSystemBrightness === null) {
+            await captureOriginal();
+            return;
+        }
+        // A kill after lowering would lose an original that is only in memory.
+        if (isCaptureUnsaved && !persistence.isSaved("filter")) return;
+        isCaptureUnsaved = false;
+
+        const { savedSystemBrightness, appliedBrightness } = getState().filter;
+        const level = Math.min(targetLevel, savedSystemBrightness);
+        if (level === appliedBrightness) return;
+        // null marks the level as unknown, so an interrupted write is repeated.
+        dispatch(filterChanged({ appliedBrightness: null }));
+        if (await brightness.getAuto()) await brightness.setAuto(false);
+        await brightness.set(level);
+        dispatch(filterChanged({ appliedBrightness: level }));
+    }
+
+    async function restoreOriginal() {
+        const { savedSystemBrightness, savedAutoBrightness } = getState().filter;
+        dispatch(filterChanged({ appliedBrightness: null }));
+        if (savedSystemBrightness !== null) await brightness.set(savedSystemBrightness);
+        if (savedAutoBrightness !== null) await brightness.setAuto(savedAutoBrightness);
+        dispatch(
+            filterChanged({ savedSystemBrightness: null, savedAutoBrightness: null })
+        );
+    }
+
+    return async function syncBrightness() {
+        const state = getState();
+        const values = selectActiveValues(state);
+        if (state.filter.enabled && values.lowerBrightness) {
+            if (selectIsGranted(state, "settings")) {
+                await lowerBrightness(values.targetBrightnessPct);
+            }
+        } else if (
+            selectHasSavedBrightness(state) &&
+            !selectIsDenied(state, "settings")
+        ) {
+            await restoreOriginal();
+        }
+    };
+}
