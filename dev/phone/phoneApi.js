@@ -51,6 +51,10 @@ function defineUserActions(phone) {
             assertDuration(durationMs);
             await phone.advance(durationMs);
         },
+        /** A tick queued behind a reset must not move the clock that the reset froze. */
+        async tickLiveClock(durationMs) {
+            if (phone.state.isClockLive) await phone.advance(durationMs);
+        },
         setClock(iso) {
             phone.state.now = parseInstant(iso);
             phone.wake({ reason: WakeReason.CLOCK });

@@ -35,14 +35,15 @@ export function createPhoneState({
     permissions = [],
     brightness = { percent: 80, auto: false },
     location = null,
-    stored = {}
+    stored = {},
+    isClockLive = false
 } = {}) {
     assertZoneName(zone);
     permissions.forEach(assertPermissionName);
     return {
         now: parseInstant(now),
         monotonicTime: 0,
-        isClockLive: false,
+        isClockLive,
         zone,
         is24Hour: true,
         isScreenOn: true,

@@ -21,3 +21,6 @@ export const pickFilterValues = (source) =>
 
 export const haveEqualValues = (first, second) =>
     FIELD_NAMES.every((name) => first[name] === second[name]);
+
+export const formatLevels = ({ intensityPct, dimPct }) =>
+    `Intensity ${intensityPct}\u00a0% · Dim\u00a0${dimPct}\u00a0%`;

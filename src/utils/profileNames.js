@@ -1,5 +1,4 @@
 import toArray from "lodash/toArray";
-import { string } from "yup";
 
 import { normalizeText } from "./typedText";
 
@@ -16,7 +15,7 @@ export const getNameKey = (name) =>
         .toUpperCase();
 
 // lodash keeps emoji sequences and combining marks together; Hermes lacks Intl.Segmenter.
-export const countCharacters = (name) => toArray(normalizeText(name)).length;
+const countCharacters = (name) => toArray(normalizeText(name)).length;
 
 export function findProfileByName(profiles, name) {
     const key = getNameKey(name);
@@ -36,13 +35,6 @@ export function getNameError(name, otherProfiles) {
     const duplicate = findProfileByName(otherProfiles, name);
     return duplicate ? `A profile named “${duplicate.name}” already exists` : null;
 }
-
-export const createNameSchema = (otherProfiles) =>
-    string().test((name, context) => {
-        const message = getNameError(name ?? "", otherProfiles);
-        // A function stops yup from interpolating "${…}" inside a profile name.
-        return message === null || context.createError({ message: () => message });
-    });
 
 /** Returns `name`, with the suffix " (2)", " (3)"… if its key is in the Set `usedKeys`. */
 export function makeNameUnique(name, usedKeys) {

@@ -1,6 +1,8 @@
 import { INITIAL_FILTER_VALUES, pickFilterValues } from "./filterValues";
+import { CUSTOM_NAME } from "./profileNames";
 
 export const CUSTOM_ID = "custom";
+export const CUSTOM_ENTRY = { id: CUSTOM_ID, name: CUSTOM_NAME };
 /** As the schedule's profileId: keep the selected profile. */
 export const CURRENT_PROFILE_ID = "current";
 

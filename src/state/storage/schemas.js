@@ -3,7 +3,7 @@ import moment from "moment";
 import { boolean, number, object, string } from "yup";
 
 import { VALUE_RANGES } from "@/utils/filterValues";
-import { createNameSchema } from "@/utils/profileNames";
+import { getNameError } from "@/utils/profileNames";
 import { CURRENT_PROFILE_ID, CUSTOM_ID } from "@/utils/profiles";
 import { FADE_RANGE } from "@/utils/scheduleEvents";
 import { timeOfDaySchema } from "@/utils/timeInput";
@@ -31,7 +31,7 @@ const filterValueFields = {
 
 export const PROFILE_FIELDS = {
     id: id.notOneOf([CUSTOM_ID, CURRENT_PROFILE_ID]),
-    name: createNameSchema([]),
+    name: string().test((name) => getNameError(name, []) === null),
     ...filterValueFields,
     isDefault: flag,
     sortIndex: number().required().integer(),

@@ -1,0 +1,46 @@
+import { PLACES } from "../places";
+import { usePhoneApi, usePhoneSelector } from "./usePhone";
+
+const ZONE_NAMES = Intl.supportedValuesOf("timeZone");
+const NO_FIX = "No fix";
+
+const Select = ({ label, value, options, onChange }) => (
+    <label className="field">
+        {label}
+        <select value={value} onChange={({ target }) => onChange(target.value)}>
+            {[...new Set([...options, value])].map((option) => (
+                <option key={option}>{option}</option>
+            ))}
+        </select>
+    </label>
+);
+
+function getPlaceName(location) {
+    if (!location) return NO_FIX;
+    const name = Object.keys(PLACES).find((key) => PLACES[key].lat === location.lat);
+    return name ?? `${location.lat}, ${location.lon}`;
+}
+
+const PlaceControls = () => {
+    const api = usePhoneApi();
+    const zoneName = usePhoneSelector(({ state }) => state.zone);
+    const location = usePhoneSelector(({ state }) => state.location);
+    return (
+        <div className="columns">
+            <Select
+                label="Time zone"
+                value={zoneName}
+                options={ZONE_NAMES}
+                onChange={api.setZone}
+            />
+            <Select
+                label="Location"
+                value={getPlaceName(location)}
+                options={[NO_FIX, ...Object.keys(PLACES)]}
+                onChange={(name) => api.setLocation(PLACES[name] ?? null)}
+            />
+        </div>
+    );
+};
+
+export default PlaceControls;

@@ -1,0 +1,16 @@
+import { Text, useTheme } from "react-native-paper";
+
+const SupportingText = ({ isError = false, style, ...props }) => {
+    const { colors } = useTheme();
+    return (
+        <Text
+            variant="bodyMedium"
+            role={isError ? "alert" : undefined}
+            aria-live={isError ? "polite" : undefined}
+            style={[{ color: isError ? colors.error : colors.onSurfaceVariant }, style]}
+            {...props}
+        />
+    );
+};
+
+export default SupportingText;

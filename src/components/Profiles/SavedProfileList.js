@@ -1,0 +1,95 @@
+import { useCallback, useState } from "react";
+import { StyleSheet } from "react-native";
+import Sortable from "react-native-sortables";
+import { useDispatch } from "react-redux";
+
+import Button from "@/components/Common/Button";
+import Card from "@/components/Common/Card";
+import Icon from "@/components/Common/Icon";
+import SupportingText from "@/components/Common/SupportingText";
+import TextDialog from "@/components/Common/TextDialog";
+import { useFocusedSelector } from "@/hooks/useFocusedSelector";
+import { renameProfile, restoreDefaultProfiles } from "@/state/commands/profiles";
+import { profileMoved } from "@/state/slices/profiles";
+import { CARD_GAP } from "@/theme";
+import { MAX_NAME_LENGTH } from "@/utils/profileNames";
+
+import ProfileMenu from "./ProfileMenu";
+import SavedProfileRow from "./SavedProfileRow";
+
+const EmptyState = () => {
+    const dispatch = useDispatch();
+    return (
+        <Card style={styles.empty}>
+            <Icon name="cards-outline" size={40} />
+            <SupportingText variant="bodyLarge" style={styles.emptyText}>
+                No saved profiles. Adjust the sliders on Home and save.
+            </SupportingText>
+            <Button
+                mode="contained-tonal"
+                onPress={() => dispatch(restoreDefaultProfiles())}
+            >
+                Restore defaults
+            </Button>
+        </Card>
+    );
+};
+
+const SavedProfileList = ({ scrollRef }) => {
+    const dispatch = useDispatch();
+    const profiles = useFocusedSelector((state) => state.profiles);
+    const [menuProfile, setMenuProfile] = useState(null);
+    const [profileToRename, setProfileToRename] = useState(null);
+    const renderItem = useCallback(
+        ({ item }) => <SavedProfileRow profile={item} onOpenMenu={setMenuProfile} />,
+        []
+    );
+    const handleDragEnd = useCallback(
+        ({ key, toIndex }) => dispatch(profileMoved({ id: key, toIndex })),
+        [dispatch]
+    );
+
+    if (profiles.length === 0) return <EmptyState />;
+    return (
+        <>
+            <Sortable.Grid
+                customHandle
+                data={profiles}
+                rowGap={CARD_GAP}
+                overDrag="vertical"
+                activeItemScale={1.02}
+                dragActivationDelay={0}
+                inactiveItemOpacity={1}
+                scrollableRef={scrollRef}
+                renderItem={renderItem}
+                onDragEnd={handleDragEnd}
+            />
+            {menuProfile && (
+                <ProfileMenu
+                    profile={menuProfile}
+                    profileCount={profiles.length}
+                    onRename={() => setProfileToRename(menuProfile)}
+                    onDismiss={() => setMenuProfile(null)}
+                />
+            )}
+            {profileToRename && (
+                <TextDialog
+                    selectTextOnFocus
+                    title="Rename profile"
+                    label="Profile name"
+                    hint={`Up to ${MAX_NAME_LENGTH} characters`}
+                    initialText={profileToRename.name}
+                    onSubmit={(name) => dispatch(renameProfile(profileToRename.id, name))}
+                    onDismiss={() => setProfileToRename(null)}
+                />
+            )}
+        </>
+    );
+};
+
+const styles = StyleSheet.create({
+    empty: { alignItems: "center", gap: 16, paddingHorizontal: 16, paddingVertical: 32 },
+    emptyText: { maxWidth: 280, textAlign: "center" }
+});
+
+export default SavedProfileList;
