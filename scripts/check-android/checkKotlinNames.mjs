@@ -13,6 +13,7 @@ const DIAGNOSTIC_PATTERN =
 const CLASSPATH_DIAGNOSTICS = {
     CANNOT_INFER_PARAMETER_TYPE: /^(java\b|apply\(\))/,
     FINAL_SUPERTYPE: /^Module\(\)/,
+    INAPPLICABLE_CANDIDATE: /^requireSystemService<\w+Manager>\((view\.)?context\)/,
     INTERFACE_AS_FUNCTION: /^Function\(/,
     NONE_APPLICABLE: /^Module\(\)/,
     NOTHING_TO_OVERRIDE: /^override fun definition\(\)/,

@@ -25,8 +25,11 @@ const ANDROID_MEMBERS = {
         unregisterReceiver: 1
     },
     Display: { getRealSize: 17 },
+    DisplayManager: { getDisplay: 17 },
+    InputManager: { maximumObscuringOpacityForTouch: 31 },
     Intent: { action: 1, getIntExtra: 1, getStringExtra: 1 },
     JSONObject: { getString: 1, isNull: 1 },
+    PowerManager: { isInteractive: 20, newWakeLock: 1 },
     RemoteViews: {
         setContentDescription: 15,
         setOnClickPendingIntent: 3,
