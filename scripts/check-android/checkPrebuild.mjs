@@ -33,6 +33,12 @@ const EXPECTED_PERMISSIONS = [
     "WRITE_SETTINGS"
 ].map((name) => `android.permission.${name}`);
 
+const EXPECTED_APPLICATION_ATTRIBUTES = {
+    "android:allowBackup": "false",
+    "android:dataExtractionRules": "@xml/duskpane_data_extraction_rules",
+    "android:supportsRtl": "false"
+};
+
 // A sample of what Firebase, ShortcutBadger and the install referrer add. They come from
 // Maven, so their manifests are not in node_modules.
 const MAVEN_PERMISSIONS = [
@@ -87,17 +93,14 @@ async function findReleasePermissions(gradleDirectories) {
     );
 }
 
-async function checkBackupDisabled(appDirectory) {
+async function checkApplicationAttributes(appDirectory) {
     const manifest = await readManifest(
         path.join(appDirectory, "src/main/AndroidManifest.xml")
     );
     const attributes = manifest.application[0].$;
-    const isDisabled =
-        attributes["android:allowBackup"] === "false" &&
-        "android:dataExtractionRules" in attributes;
-    return isDisabled
-        ? []
-        : ['<application> needs allowBackup="false" and dataExtractionRules'];
+    return Object.entries(EXPECTED_APPLICATION_ATTRIBUTES)
+        .filter(([name, value]) => attributes[name] !== value)
+        .map(([name, value]) => `<application> needs ${name}="${value}"`);
 }
 
 function checkModuleLinked(expoProjects) {
@@ -133,7 +136,7 @@ export function checkPrebuild() {
         return [
             ...checkModuleLinked(expoProjects),
             ...compareNames("Release permissions", permissions, EXPECTED_PERMISSIONS),
-            ...(await checkBackupDisabled(appDirectory))
+            ...(await checkApplicationAttributes(appDirectory))
         ];
     });
 }
