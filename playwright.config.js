@@ -11,7 +11,9 @@ module.exports = defineConfig({
     use: {
         baseURL: `http://localhost:${PORT}`,
         viewport: { width: 390, height: 844 },
-        launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? which.sync("chromium") }
+        launchOptions: {
+            executablePath: process.env.CHROMIUM_PATH ?? which.sync("chromium")
+        }
     },
     webServer: { command: `npx expo serve dev/dist --port ${PORT}`, port: PORT },
     projects: [

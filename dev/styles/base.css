@@ -14,6 +14,10 @@
     scrollbar-color: #84746980 transparent;
 }
 
+::selection {
+    background: #f28c2866;
+}
+
 * {
     scrollbar-width: thin;
 }

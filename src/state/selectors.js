@@ -37,9 +37,9 @@ export const selectIsGranted = (state, permissionName) =>
 export const selectHasSavedBrightness = ({ filter }) =>
     filter.savedSystemBrightness !== null || filter.savedAutoBrightness !== null;
 
-export const selectHasZoneChanged = ({ sun, session }) =>
+export const selectHasZoneChanged = ({ schedule, sun, session }) =>
+    schedule.mode === "sun" &&
     hasCoordinates(sun) &&
-    sun.locationZoneName !== null &&
     sun.locationZoneName !== session.zoneName;
 
 /** Returns user-facing text for the next automatic change, or null if there is none. */

@@ -29,7 +29,8 @@ export const test = baseTest.extend({
     }
 });
 
-export const getToggle = (page) => page.getByRole("switch", { name: "Filter", exact: true });
+export const getToggle = (page) =>
+    page.getByRole("switch", { name: "Filter", exact: true });
 export const getButton = (page, name) => page.getByRole("button", { name });
 export const getRadio = (page, name) => page.getByRole("radio", { name });
 export const getSlider = (page, name) => page.getByRole("slider", { name, exact: true });
@@ -56,3 +57,11 @@ export async function chooseMenuItem(page, menuLabel, itemName) {
     await getButton(page, menuLabel).click();
     await page.getByRole("menuitem", { name: itemName }).click();
 }
+
+/** Returns the names on the Profiles screen from top to bottom, as they are drawn. */
+export const listDisplayedProfileNames = (page) =>
+    page.getByRole("radio").evaluateAll((rows) =>
+        rows
+            .sort((a, b) => a.getBoundingClientRect().y - b.getBoundingClientRect().y)
+            .map((row) => row.innerText.split("\n")[0])
+    );

@@ -11,7 +11,9 @@ import {
 } from "./testData";
 
 const EVENING = "2027-01-08T22:14:00Z";
-const londonSun = createSunSchedule(LONDON, { locationUpdatedAt: "2027-01-08T20:10:00Z" });
+const londonSun = createSunSchedule(LONDON, {
+    locationUpdatedAt: "2027-01-08T20:10:00Z"
+});
 const clickButton = (name) => (page) => getButton(page, name).click();
 
 /** Each state has `reset` options, and optionally a `tab` and an `act(page, phone)`. */
@@ -35,7 +37,10 @@ export const SCREEN_STATES = {
         }
     },
     profiles: { tab: "Profiles", stored: { filter: { activeProfileId: "default-0" } } },
-    "profiles-undo": { tab: "Profiles", act: (page) => chooseMenuItem(page, "Options for Movie", "Delete") },
+    "profiles-undo": {
+        tab: "Profiles",
+        act: (page) => chooseMenuItem(page, "Options for Movie", "Delete")
+    },
     "profiles-menu": { tab: "Profiles", act: clickButton("Options for Movie") },
     "profiles-empty": { tab: "Profiles", stored: { profiles: [] } },
     "profiles-long-names": {
@@ -81,7 +86,11 @@ export const SCREEN_STATES = {
         act: clickButton("Enter coordinates")
     },
     settings: { tab: "Settings" },
-    "permissions-denied": { tab: "Settings", permissions: ["settings", "notifications"], act: clickButton("Permissions") },
+    "permissions-denied": {
+        tab: "Settings",
+        permissions: ["settings", "notifications"],
+        act: clickButton("Permissions")
+    },
     "permissions-granted": { tab: "Settings", act: clickButton("Permissions") },
     help: { tab: "Settings", act: clickButton("Help") },
     licence: { tab: "Settings", act: clickButton("Licence") }

@@ -12,7 +12,7 @@ const Button = ({ style, ...props }) => (
 );
 
 const styles = StyleSheet.create({
-    button: { borderRadius: TOUCH_TARGET / 2, maxWidth: "100%" },
+    button: { borderRadius: TOUCH_TARGET / 2, minWidth: 80, maxWidth: "100%" },
     content: { minHeight: TOUCH_TARGET }
 });
 

@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import { StyleSheet } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 
@@ -7,6 +8,7 @@ import PermissionBanner from "@/components/Common/PermissionBanner";
 import {
     selectActiveValues,
     selectHasSavedBrightness,
+    selectHasZoneChanged,
     selectIsDenied
 } from "@/state/selectors";
 import { sessionChanged } from "@/state/slices/session";
@@ -31,15 +33,35 @@ function selectMissingPermission(state) {
     );
 }
 
+const selectIsLocationOutdated = (state) =>
+    selectHasZoneChanged(state) && state.session.locationRequestId === null;
+
 const HomeBanners = () => {
     const dispatch = useDispatch();
     const missingPermission = useSelector(selectMissingPermission);
     const storageFailure = useSelector((state) => state.session.storageFailure);
     const isDamageVisible = useSelector((state) => state.session.isDamageBannerVisible);
+    const isLocationOutdated = useSelector(selectIsLocationOutdated);
+    if (
+        !missingPermission &&
+        !storageFailure &&
+        !isDamageVisible &&
+        !isLocationOutdated
+    ) {
+        return null;
+    }
 
     return (
         <ContentColumn style={styles.banners}>
             {missingPermission && <PermissionBanner name={missingPermission} />}
+            {isLocationOutdated && (
+                <Banner
+                    icon="map-marker-outline"
+                    text="You are in a new time zone, so sunset times may be wrong."
+                    actionLabel="Review"
+                    onAction={() => router.navigate("/schedule")}
+                />
+            )}
             {storageFailure && (
                 <Banner
                     isError
@@ -63,7 +85,7 @@ const HomeBanners = () => {
 };
 
 const styles = StyleSheet.create({
-    banners: { paddingTop: 8 }
+    banners: { paddingTop: 12 }
 });
 
 export default HomeBanners;

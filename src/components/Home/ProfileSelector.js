@@ -68,8 +68,7 @@ const styles = StyleSheet.create({
     chips: {
         flexDirection: "row",
         gap: 8,
-        paddingTop: 2,
-        paddingBottom: 8,
+        paddingVertical: 8,
         paddingHorizontal: SCREEN_MARGIN
     }
 });

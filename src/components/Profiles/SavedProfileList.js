@@ -11,7 +11,7 @@ import TextDialog from "@/components/Common/TextDialog";
 import { useFocusedSelector } from "@/hooks/useFocusedSelector";
 import { renameProfile, restoreDefaultProfiles } from "@/state/commands/profiles";
 import { profileMoved } from "@/state/slices/profiles";
-import { CARD_GAP } from "@/theme";
+import { CARD_GAP, TOUCH_TARGET } from "@/theme";
 import { MAX_NAME_LENGTH } from "@/utils/profileNames";
 
 import ProfileMenu from "./ProfileMenu";
@@ -59,6 +59,7 @@ const SavedProfileList = ({ scrollRef }) => {
                 overDrag="vertical"
                 activeItemScale={1.02}
                 dragActivationDelay={0}
+dragActivationFailOffset={TOUCH_TARGET}
                 inactiveItemOpacity={1}
                 scrollableRef={scrollRef}
                 renderItem={renderItem}

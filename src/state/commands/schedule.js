@@ -24,17 +24,15 @@ const MANUAL_FADE_REASONS = [WakeReason.ACTION, WakeReason.BOOT];
 const refreshSunCache =
     (now) =>
     (dispatch, getState, { time }) => {
-        const { sunrise, sunset, isPolarNight } = getSunTimesToday(
-            getState().sun,
-            now,
-            time
-        );
+        const { sun, session } = getState();
+        const { sunrise, sunset, isPolarNight } = getSunTimesToday(sun, now, time);
         dispatch(sessionChanged({ isPolarNight }));
         dispatch(
             sunChanged({
                 sunriseAt: sunrise === null ? null : formatIso(sunrise),
                 sunsetAt: sunset === null ? null : formatIso(sunset),
-                computedForDate: toLocalTime(now, time).format("YYYY-MM-DD")
+                computedForDate: toLocalTime(now, time).format("YYYY-MM-DD"),
+                locationZoneName: sun.locationZoneName ?? session.zoneName
             })
         );
     };

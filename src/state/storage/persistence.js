@@ -59,8 +59,9 @@ export function createPersistence({ storage, time }, { dispatch, getState }) {
         );
         dispatch(slicesLoaded(slices));
         if (fallbackSlices) {
-            dispatch(sessionChanged({ storageFailure: null }));
-            await onLateLoad();
+            // A pending Undo refers to the defaults, so it is discarded with them.
+dispatch(sessionChanged({ storageFailure: null, snackbar: null }));
+await onLateLoad();
         }
     }
 

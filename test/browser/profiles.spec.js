@@ -1,0 +1,69 @@
+import { expect } from "@playwright/test";
+
+import { chooseMenuItem, getButton, getRadio, listDisplayedProfileNames, openTab, submitText, test } from "../support/browserTest";
+import { dragPointer, getCenter } from "../support/gestures";
+
+const listStoredNames = async (phone) => (await phone.look()).stored.profiles.map(({ name }) => name);
+
+test.use({ hasTouch: true });
+
+test.beforeEach(async ({ page, phone }) => {
+    await phone.reset();
+    await openTab(page, "Profiles");
+});
+
+for (const pointerType of ["mouse", "touch"]) {
+    test(`dragging a handle by ${pointerType} reorders the list`, async ({ page, phone }) => {
+        const start = await getCenter(page.getByTestId("drag-handle-Reading"));
+        const end = await getCenter(page.getByTestId("drag-handle-Movie"));
+        await dragPointer(page, pointerType, start, end);
+        await expect.poll(() => listStoredNames(phone)).toEqual(["Evening", "Movie", "Reading", "Dim"]);
+    });
+
+    test(`a short swipe by ${pointerType} neither deletes nor selects`, async ({ page, phone }) => {
+        const { stored } = await phone.look();
+        const start = await getCenter(getRadio(page, "Movie"));
+        await dragPointer(page, pointerType, start, { ...start, x: start.x + 40 });
+        await expect.poll(() => getCenter(getRadio(page, "Movie"))).toEqual(start);
+        expect((await phone.look()).stored).toEqual(stored);
+    });
+}
+
+test("Undo expires after 5 s", async ({ page }) => {
+    await chooseMenuItem(page, "Options for Movie", "Delete");
+    const shownAt = Date.now();
+    await expect(getButton(page, "Undo")).toBeVisible();
+    await expect(getButton(page, "Undo")).toHaveCount(0, { timeout: 10_000 });
+    expect(Date.now() - shownAt).toBeGreaterThan(4000);
+});
+
+test("the menu moves a profile up", async ({ page }) => {
+    await chooseMenuItem(page, "Options for Movie", "Move up");
+    await expect.poll(() => listDisplayedProfileNames(page)).toEqual(["Custom", "Reading", "Movie", "Evening", "Dim"]);
+});
+
+test("the menu renames a profile", async ({ page }) => {
+    await chooseMenuItem(page, "Options for Movie", "Rename");
+    await submitText(page, "Profile name", "<b>Film</b>");
+    await expect(getRadio(page, "<b>Film</b>")).toContainText("4500 K");
+});
+
+test("the menu replaces a profile's values with Custom's", async ({ page }) => {
+    await chooseMenuItem(page, "Options for Movie", "Replace with Custom");
+    await expect(getRadio(page, "Movie")).toContainText("3000 K");
+});
+
+test("deleting every profile shows the empty state under Custom", async ({ page }) => {
+    for (const name of ["Reading", "Evening", "Movie", "Dim"]) {
+        await chooseMenuItem(page, `Options for ${name}`, "Delete");
+    }
+    await expect(page.getByText("No saved profiles. Adjust the sliders on Home and save.")).toBeVisible();
+    expect(await listDisplayedProfileNames(page)).toEqual(["Custom"]);
+});
+
+test("the Custom row shows a change made on Home", async ({ page }) => {
+    await openTab(page, "Home");
+    await getButton(page, "Increase colour").click();
+    await openTab(page, "Profiles");
+    await expect(getRadio(page, "Custom")).toContainText("3100 K");
+});
