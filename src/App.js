@@ -6,9 +6,10 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { Provider, useSelector } from "react-redux";
 
 import { RuntimeContext } from "@/hooks/useRuntime";
+import { routeContext } from "@/routeContext";
 import { FONT_ASSETS } from "@/theme";
 
-const routeContext = require.context("../app");
+
 
 SplashScreen.preventAutoHideAsync();
 

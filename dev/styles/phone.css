@@ -3,6 +3,11 @@
     overflow: hidden;
 }
 
+/* Gesture Handler 3 drops its touchAction prop on the web, which blocks touch scrolling. */
+[style*="touch-action: none"]:not(:has(> [data-testid^="drag-handle"])) {
+    touch-action: pan-y !important;
+}
+
 .status-bar {
     display: flex;
     flex: none;

@@ -2,7 +2,8 @@ import {
     selectActiveValues,
     selectHasSavedBrightness,
     selectIsDenied,
-    selectIsGranted
+    selectIsGranted,
+    selectIsStorageUnread
 } from "@/state/selectors";
 import { filterChanged } from "@/state/slices/filter";
 
@@ -54,7 +55,8 @@ export function createBrightnessSync({ devices: { brightness }, store, persisten
         const state = getState();
         const values = selectActiveValues(state);
         if (state.filter.enabled && values.lowerBrightness) {
-            if (selectIsGranted(state, "settings")) {
+            // Unread storage may hold an original, making the current level a lowered one.
+            if (selectIsGranted(state, "settings") && !selectIsStorageUnread(state)) {
                 await lowerBrightness(values.targetBrightnessPct);
             }
         } else if (

@@ -1,5 +1,6 @@
 import isEqual from "lodash/isEqual";
 
+import { selectIsStorageUnread } from "@/state/selectors";
 import { MINUTE_MS } from "@/utils/localTime";
 
 import { selectNotificationContent, selectWidgetContent } from "./controlContent";
@@ -8,7 +9,6 @@ const READ_RETRY_ALARM_MS = 5 * MINUTE_MS;
 
 const selectWakeCount = (state) => state.session.wakeCount;
 const selectResendCount = (state) => state.session.resendCount;
-const selectIsUnreadable = (state) => state.session.storageFailure === "read";
 
 /**
  * Returns a function that calls `send` with the result of `selectValue` if that or the
@@ -32,7 +32,7 @@ export const createOutputSyncs = ({ alarms, notification, widgets, time }, store
     // and the refresh alarm retries the read in case the process is killed.
     switchAlarm: createOutputSync(store, {
         selectValue: (state) =>
-            selectIsUnreadable(state)
+            selectIsStorageUnread(state)
                 ? undefined
                 : (state.session.upcoming?.switchAt ?? null),
         selectRevision: selectWakeCount,
@@ -40,7 +40,7 @@ export const createOutputSyncs = ({ alarms, notification, widgets, time }, store
     }),
     refreshAlarm: createOutputSync(store, {
         selectValue: (state) => ({
-            isRetry: selectIsUnreadable(state),
+            isRetry: selectIsStorageUnread(state),
             instant: state.session.upcoming?.refreshAt ?? null
         }),
         selectRevision: selectWakeCount,

@@ -34,6 +34,8 @@ export const selectIsDenied = (state, permissionName) =>
 export const selectIsGranted = (state, permissionName) =>
     state.session.permissions[permissionName] === PermissionStatus.GRANTED;
 
+export const selectIsStorageUnread = (state) => state.session.storageFailure === "read";
+
 export const selectHasSavedBrightness = ({ filter }) =>
     filter.savedSystemBrightness !== null || filter.savedAutoBrightness !== null;
 

@@ -12,7 +12,9 @@ for (const name of Object.keys(SCREEN_STATES)) {
             await page.emulateMedia({ colorScheme });
             await showScreenState(page, phone, name);
             const { violations } = await new AxeBuilder({ page }).analyze();
-            const summaries = violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
+            const summaries = violations.map(
+                ({ id, nodes }) => `${id}: ${nodes[0].html}`
+            );
             expect(summaries, colorScheme).toEqual([]);
         }
     });

@@ -6,7 +6,8 @@ const MAX_TAB_PRESSES = 60;
 
 async function tabToAndPress(page, locator, key) {
     for (let pressCount = 0; pressCount < MAX_TAB_PRESSES; pressCount += 1) {
-        if (await locator.evaluate((element) => element === document.activeElement)) break;
+        if (await locator.evaluate((element) => element === document.activeElement))
+            break;
         await page.keyboard.press("Tab");
     }
     await expect(locator).toBeFocused();

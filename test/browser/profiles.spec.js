@@ -1,9 +1,18 @@
 import { expect } from "@playwright/test";
 
-import { chooseMenuItem, getButton, getRadio, listDisplayedProfileNames, openTab, submitText, test } from "../support/browserTest";
+import {
+    chooseMenuItem,
+    getButton,
+    getRadio,
+    listDisplayedProfileNames,
+    openTab,
+    submitText,
+    test
+} from "../support/browserTest";
 import { dragPointer, getCenter } from "../support/gestures";
 
-const listStoredNames = async (phone) => (await phone.look()).stored.profiles.map(({ name }) => name);
+const listStoredNames = async (phone) =>
+    (await phone.look()).stored.profiles.map(({ name }) => name);
 
 test.use({ hasTouch: true });
 
@@ -13,14 +22,22 @@ test.beforeEach(async ({ page, phone }) => {
 });
 
 for (const pointerType of ["mouse", "touch"]) {
-    test(`dragging a handle by ${pointerType} reorders the list`, async ({ page, phone }) => {
+    test(`dragging a handle by ${pointerType} reorders the list`, async ({
+        page,
+        phone
+    }) => {
         const start = await getCenter(page.getByTestId("drag-handle-Reading"));
         const end = await getCenter(page.getByTestId("drag-handle-Movie"));
         await dragPointer(page, pointerType, start, end);
-        await expect.poll(() => listStoredNames(phone)).toEqual(["Evening", "Movie", "Reading", "Dim"]);
+        await expect
+            .poll(() => listStoredNames(phone))
+            .toEqual(["Evening", "Movie", "Reading", "Dim"]);
     });
 
-    test(`a short swipe by ${pointerType} neither deletes nor selects`, async ({ page, phone }) => {
+    test(`a short swipe by ${pointerType} neither deletes nor selects`, async ({
+        page,
+        phone
+    }) => {
         const { stored } = await phone.look();
         const start = await getCenter(getRadio(page, "Movie"));
         await dragPointer(page, pointerType, start, { ...start, x: start.x + 40 });
@@ -28,6 +45,14 @@ for (const pointerType of ["mouse", "touch"]) {
         expect((await phone.look()).stored).toEqual(stored);
     });
 }
+
+test("a vertical swipe on a row scrolls the list", async ({ page }) => {
+    await page.setViewportSize({ width: 390, height: 500 });
+    const row = getRadio(page, "Evening");
+    const start = await getCenter(row);
+    await dragPointer(page, "touch", start, { ...start, y: start.y - 150 });
+    expect((await row.boundingBox()).y).toBeLessThan(start.y - 150);
+});
 
 test("Undo expires after 5 s", async ({ page }) => {
     await chooseMenuItem(page, "Options for Movie", "Delete");
@@ -39,7 +64,9 @@ test("Undo expires after 5 s", async ({ page }) => {
 
 test("the menu moves a profile up", async ({ page }) => {
     await chooseMenuItem(page, "Options for Movie", "Move up");
-    await expect.poll(() => listDisplayedProfileNames(page)).toEqual(["Custom", "Reading", "Movie", "Evening", "Dim"]);
+    await expect
+        .poll(() => listDisplayedProfileNames(page))
+        .toEqual(["Custom", "Reading", "Movie", "Evening", "Dim"]);
 });
 
 test("the menu renames a profile", async ({ page }) => {
@@ -57,7 +84,9 @@ test("deleting every profile shows the empty state under Custom", async ({ page 
     for (const name of ["Reading", "Evening", "Movie", "Dim"]) {
         await chooseMenuItem(page, `Options for ${name}`, "Delete");
     }
-    await expect(page.getByText("No saved profiles. Adjust the sliders on Home and save.")).toBeVisible();
+    await expect(
+        page.getByText("No saved profiles. Adjust the sliders on Home and save.")
+    ).toBeVisible();
     expect(await listDisplayedProfileNames(page)).toEqual(["Custom"]);
 });
 

@@ -1,14 +1,22 @@
 import { expect } from "@playwright/test";
 
 import { getButton, getRadio, getSlider, test } from "../support/browserTest";
-import { createPointer, dragPointer, getCenter, getTrackPoint, movePointer } from "../support/gestures";
+import {
+    createPointer,
+    dragPointer,
+    getCenter,
+    getTrackPoint,
+    movePointer
+} from "../support/gestures";
 import { createValues } from "../support/testData";
 
 const getValue = async (slider) => Number(await slider.getAttribute("aria-valuenow"));
 
 test.use({ hasTouch: true });
 
-test.beforeEach(({ phone }) => phone.reset({ stored: { filter: { activeProfileId: "default-0" } } }));
+test.beforeEach(({ phone }) =>
+    phone.reset({ stored: { filter: { activeProfileId: "default-0" } } })
+);
 
 test("touching the thumb without moving it changes nothing", async ({ page, phone }) => {
     const { stored } = await phone.look();
@@ -24,7 +32,10 @@ test("a tap on the track moves the thumb there", async ({ page }) => {
     await expect(getSlider(page, "Colour")).toHaveAttribute("aria-valuetext", "5500 K");
 });
 
-test("scrolling across a slider scrolls the page and changes nothing", async ({ page, phone }) => {
+test("scrolling across a slider scrolls the page and changes nothing", async ({
+    page,
+    phone
+}) => {
     await page.setViewportSize({ width: 390, height: 640 });
     const { stored } = await phone.look();
     const slider = getSlider(page, "Intensity");
@@ -34,7 +45,10 @@ test("scrolling across a slider scrolls the page and changes nothing", async ({ 
     expect((await phone.look()).stored).toEqual(stored);
 });
 
-test("a drag wins over a selection change from the notification", async ({ page, phone }) => {
+test("a drag wins over a selection change from the notification", async ({
+    page,
+    phone
+}) => {
     const slider = getSlider(page, "Intensity");
     const start = await getTrackPoint(slider, 0.6);
     const middle = await getTrackPoint(slider, 0.7);

@@ -1,4 +1,4 @@
-import { adjustTint } from "@/state/commands/custom";
+import { adjustBrightness, adjustTint } from "@/state/commands/custom";
 
 import { Fault } from "../../dev/phone/AppProcess";
 import { MINUTE, SECOND, createProfiles, createValues } from "../support/testData";
@@ -74,6 +74,17 @@ test("nothing is lowered until the original is stored", async () => {
     phone.clearFault();
     await phone.advance(10 * SECOND);
     expect(phone.look().brightness.percent).toBe(20);
+});
+
+test("a lowered level is not captured as the original while storage is unread", async () => {
+    const phone = await startLowered();
+    phone.setFault(Fault.REJECT, "storage.multiGet");
+    await phone.restartApp();
+    await phone.dispatch(adjustBrightness("custom", { lowerBrightness: true }));
+    await phone.toggleFilter();
+    phone.clearFault();
+    await phone.toggleFilter();
+    expect(phone.look().brightness.percent).toBe(80);
 });
 
 test("a restore that lacks the permission completes when it is granted", async () => {

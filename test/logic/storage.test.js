@@ -1,5 +1,6 @@
 import { adjustTint } from "@/state/commands/custom";
-import { saveProfile } from "@/state/commands/profiles";
+import { deleteProfile, saveProfile } from "@/state/commands/profiles";
+import { undoLastChange } from "@/state/commands/undo";
 
 import { Fault } from "../../dev/phone/AppProcess";
 import version1Snapshot from "../fixtures/storage-v1.json";
@@ -181,6 +182,13 @@ describe("after a failed read", () => {
         await phone.dispatch(saveProfile("night", custom));
         await recoverStorage();
         expect(phone.getProfileNames()).toEqual(["Night", "Nap", "night (2)"]);
+    });
+
+    test("an Undo offered meanwhile does not apply to the stored profiles", async () => {
+        await phone.dispatch(deleteProfile("default-0"));
+        await recoverStorage();
+        await phone.dispatch(undoLastChange());
+        expect(phone.getProfileNames()).toEqual(["Night", "Nap"]);
     });
 
     test("the schedule resumes with the process dead", async () => {

@@ -60,8 +60,10 @@ export async function chooseMenuItem(page, menuLabel, itemName) {
 
 /** Returns the names on the Profiles screen from top to bottom, as they are drawn. */
 export const listDisplayedProfileNames = (page) =>
-    page.getByRole("radio").evaluateAll((rows) =>
-        rows
-            .sort((a, b) => a.getBoundingClientRect().y - b.getBoundingClientRect().y)
-            .map((row) => row.innerText.split("\n")[0])
-    );
+    page
+        .getByRole("radio")
+        .evaluateAll((rows) =>
+            rows
+                .sort((a, b) => a.getBoundingClientRect().y - b.getBoundingClientRect().y)
+                .map((row) => row.innerText.split("\n")[0])
+        );

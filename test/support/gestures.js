@@ -23,7 +23,8 @@ export async function createPointer(page, pointerType) {
         };
     }
     const session = await page.context().newCDPSession(page);
-    const sendTouch = (type, touchPoints) => session.send("Input.dispatchTouchEvent", { type, touchPoints });
+    const sendTouch = (type, touchPoints) =>
+        session.send("Input.dispatchTouchEvent", { type, touchPoints });
     return {
         down: (point) => sendTouch("touchStart", [point]),
         move: (point) => sendTouch("touchMove", [point]),
@@ -34,7 +35,10 @@ export async function createPointer(page, pointerType) {
 export async function movePointer(pointer, from, to, stepCount = 20) {
     for (let step = 1; step <= stepCount; step += 1) {
         const fraction = step / stepCount;
-        await pointer.move({ x: from.x + (to.x - from.x) * fraction, y: from.y + (to.y - from.y) * fraction });
+        await pointer.move({
+            x: from.x + (to.x - from.x) * fraction,
+            y: from.y + (to.y - from.y) * fraction
+        });
     }
 }
 

@@ -30,7 +30,11 @@ const ActionSheet = ({ title, items, isChoice = false, onDismiss }) => {
                     <IconButton icon="close" label="Close" onPress={onDismiss} />
                 </View>
                 <ScrollView contentContainerStyle={styles.items}>
-                    <View role={isChoice ? "radiogroup" : "menu"} aria-label={title}>
+                    <View
+                        role={isChoice ? "radiogroup" : "menu"}
+                        aria-label={title}
+                        collapsable={false}
+                    >
                         {items.map(({ id, onPress, ...item }) => (
                             <ListRow
                                 key={id ?? item.title}

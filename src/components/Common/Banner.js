@@ -14,7 +14,7 @@ const Banner = ({ icon, text, actionLabel, onAction, isError = false }) => {
             <View style={styles.message}>
                 <Icon name={icon} color={color} />
                 <Text
-                    aria-live="polite"
+                    accessibilityLiveRegion="polite"
                     variant="bodyMedium"
                     style={[styles.text, { color }]}
                 >

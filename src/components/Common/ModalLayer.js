@@ -1,3 +1,5 @@
+import { useIsFocused } from "expo-router";
+import { useEffect } from "react";
 import { KeyboardAvoidingView, Modal, StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
 import Animated, { useReducedMotion } from "react-native-reanimated";
@@ -13,6 +15,13 @@ const ModalLayer = ({ label, onDismiss, onShow, isBackdropEnabled = true, childr
     const { colors } = useTheme();
     const insets = useSafeAreaInsets();
     const isMotionReduced = useReducedMotion();
+    const isScreenFocused = useIsFocused();
+
+    // A link can switch tabs, and Android then closes the window without a callback.
+    useEffect(() => {
+        if (!isScreenFocused) onDismiss();
+    }, [isScreenFocused, onDismiss]);
+
     return (
         <Modal
             transparent

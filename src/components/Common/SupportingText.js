@@ -6,7 +6,7 @@ const SupportingText = ({ isError = false, style, ...props }) => {
         <Text
             variant="bodyMedium"
             role={isError ? "alert" : undefined}
-            aria-live={isError ? "polite" : undefined}
+            accessibilityLiveRegion={isError ? "polite" : undefined}
             style={[{ color: isError ? colors.error : colors.onSurfaceVariant }, style]}
             {...props}
         />

@@ -1,10 +1,11 @@
 import { useFormik } from "formik";
 import { useRef } from "react";
 import { StyleSheet, View } from "react-native";
-import { TextInput, useTheme } from "react-native-paper";
+import { useTheme } from "react-native-paper";
 
 import FormDialog from "./FormDialog";
 import SupportingText from "./SupportingText";
+import TextField from "./TextField";
 
 /** A dialog with one text field. `onSubmit(text)` returns an error message, or null. */
 const TextDialog = ({
@@ -37,15 +38,15 @@ const TextDialog = ({
             onDismiss={onDismiss}
         >
             <View style={styles.field}>
-                <TextInput
+                <TextField
                     ref={inputRef}
-                    mode="outlined"
+
                     label={label}
                     aria-label={label}
                     value={form.values.text}
                     error={Boolean(error)}
                     returnKeyType="done"
-                    submitBehavior="submit"
+
                     style={{ backgroundColor: colors.surfaceContainerHigh }}
                     onChangeText={form.handleChange("text")}
                     onSubmitEditing={form.submitForm}

@@ -32,7 +32,11 @@ const TintSlider = ({ field, ...props }) => {
 
 const CapNote = () =>
     useSelector((state) => selectTint(state).isCapped) && (
-        <SupportingText aria-live="polite" variant="bodySmall" style={styles.note}>
+        <SupportingText
+            accessibilityLiveRegion="polite"
+            variant="bodySmall"
+            style={styles.note}
+        >
             Limit reached. Lowering system brightness goes darker.
         </SupportingText>
     );

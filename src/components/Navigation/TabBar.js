@@ -52,7 +52,7 @@ const TabBar = ({ state, navigateToTab, insets, onHeightChange }) => {
             }}
             onLayout={({ nativeEvent }) => onHeightChange(nativeEvent.layout.height)}
         >
-            <View role="tablist" style={styles.tabs}>
+            <View role="tablist" collapsable={false} style={styles.tabs}>
                 {state.routes.map((route, index) => (
                     <Tab
                         key={route.key}

@@ -59,7 +59,7 @@ const SavedProfileList = ({ scrollRef }) => {
                 overDrag="vertical"
                 activeItemScale={1.02}
                 dragActivationDelay={0}
-dragActivationFailOffset={TOUCH_TARGET}
+                dragActivationFailOffset={TOUCH_TARGET}
                 inactiveItemOpacity={1}
                 scrollableRef={scrollRef}
                 renderItem={renderItem}

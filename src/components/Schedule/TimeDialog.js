@@ -1,11 +1,12 @@
 import { useFormik } from "formik";
 import { useRef } from "react";
 import { StyleSheet, View } from "react-native";
-import { Text, TextInput } from "react-native-paper";
+import { Text } from "react-native-paper";
 
 import FormDialog from "@/components/Common/FormDialog";
 import SegmentedControl from "@/components/Common/SegmentedControl";
 import SupportingText from "@/components/Common/SupportingText";
+import TextField from "@/components/Common/TextField";
 import {
     createTimeFieldsSchema,
     joinTimeFields,
@@ -19,11 +20,9 @@ const TimeField = ({ form, name, label, ...inputProps }) => {
     const error = form.touched[name] && form.errors[name];
     return (
         <View style={styles.field}>
-            <TextInput
-                selectTextOnFocus
-                mode="outlined"
+            <TextField
                 inputMode="numeric"
-                submitBehavior="submit"
+
                 maxFontSizeMultiplier={1.2}
                 aria-label={label}
                 value={form.values[name]}

@@ -60,8 +60,8 @@ export function createPersistence({ storage, time }, { dispatch, getState }) {
         dispatch(slicesLoaded(slices));
         if (fallbackSlices) {
             // A pending Undo refers to the defaults, so it is discarded with them.
-dispatch(sessionChanged({ storageFailure: null, snackbar: null }));
-await onLateLoad();
+            dispatch(sessionChanged({ storageFailure: null, snackbar: null }));
+            await onLateLoad();
         }
     }
 

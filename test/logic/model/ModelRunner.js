@@ -5,6 +5,7 @@ import { SECOND } from "../../support/testData";
 import * as invariants from "./invariants";
 import { STEP_DEFINITIONS } from "./steps";
 
+const MANUAL_FADE_MS = 500;
 const LONGEST_FADE_MS = 60 * SECOND;
 const EXPECTED_ERRORS = /^Injected failure|^Permission "\w+" is denied/;
 
@@ -18,8 +19,10 @@ export class ModelRunner {
     #isRecovering = false;
     /** True from a kill that discarded an unsaved level until the next restore. */
     #isLoweredLevelUnknown = false;
+    /** When the values last changed: they apply at once, or steepen a running fade. */
+    #retargetTime = -Infinity;
 
-constructor(phone) {
+    constructor(phone) {
         this.#phone = phone;
         this.#originalBrightness = phone.look().brightness;
     }
@@ -70,7 +73,10 @@ constructor(phone) {
 
         const after = this.#takeSnapshot();
         const calls = phone.listCalls("");
-this.#trackLoweredLevel(before, after);
+        this.#trackLoweredLevel(before, after);
+        if (invariants.haveActiveValuesChanged(before, after)) {
+            this.#retargetTime = after.phoneState.monotonicTime;
+        }
         for (const { error } of phone.warnings.splice(0))
             assert.match(error.message, EXPECTED_ERRORS);
         invariants.assertStoredDataIsValid(after);
@@ -82,7 +88,9 @@ this.#trackLoweredLevel(before, after);
             invariants.assertUserDataIsUnchanged(before, after);
         }
         if (!this.#isRecovering && after.memory) {
-            invariants.assertFadeIsContinuous(before, after, calls);
+            if (before.phoneState.monotonicTime > this.#retargetTime + MANUAL_FADE_MS) {
+                invariants.assertFadeIsContinuous(before, after, calls);
+            }
             // Android does not tell a closed app about most permission changes.
             if (step.name === "setPermission" && calls.length === 0)
                 this.#isRecovering = true;
@@ -92,12 +100,17 @@ this.#trackLoweredLevel(before, after);
     }
 
     #trackLoweredLevel(before, after) {
-const wasKilledWithUnsavedState = after.processId !== before.processId && (before.memory?.session.storageFailure === "write" || this.#outage === "storage.multiSet");
-if (wasKilledWithUnsavedState) this.#isLoweredLevelUnknown = true;
-if (after.stored.filter.savedSystemBrightness === null) {this.#isLoweredLevelUnknown = false;}
-}
+        const wasKilledWithUnsavedState =
+            after.processId !== before.processId &&
+            (before.memory?.session.storageFailure === "write" ||
+                this.#outage === "storage.multiSet");
+        if (wasKilledWithUnsavedState) this.#isLoweredLevelUnknown = true;
+        if (after.stored.filter.savedSystemBrightness === null) {
+            this.#isLoweredLevelUnknown = false;
+        }
+    }
 
-#isStopCommand({ name, args, fault }, { memory, widget }) {
+    #isStopCommand({ name, args, fault }, { memory, widget }) {
         const isStopTap = name === "tapWidget" && args[0] === "toggle" && widget.on;
         return !fault && memory?.filter.enabled && (name === "stop" || isStopTap);
     }
@@ -106,7 +119,7 @@ if (after.stored.filter.savedSystemBrightness === null) {this.#isLoweredLevelUnk
         const phone = this.#phone;
         const { enabled, lastChangeAt } = phone.getState().filter;
         assert(!enabled, "the filter is still enabled after Off");
-        await phone.advance(500);
+        await phone.advance(MANUAL_FADE_MS);
         const hasScheduleFired = phone.getState().filter.lastChangeAt !== lastChangeAt;
         assert(
             hasScheduleFired || !phone.simulation.state.overlay,
@@ -116,7 +129,11 @@ if (after.stored.filter.savedSystemBrightness === null) {this.#isLoweredLevelUnk
 
     #assertDevicesMatchState(snapshot) {
         invariants.assertControlsMatchState(snapshot);
-        invariants.assertBrightnessMatchesState(snapshot, this.#originalBrightness, this.#isLoweredLevelUnknown);
+        invariants.assertBrightnessMatchesState(
+            snapshot,
+            this.#originalBrightness,
+            this.#isLoweredLevelUnknown
+        );
         invariants.assertNextAlarmIsArmed(snapshot);
     }
 

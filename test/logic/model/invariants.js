@@ -119,6 +119,11 @@ export function assertCustomChangeIsAllowed(before, after, step) {
     );
 }
 
+export const haveActiveValuesChanged = (before, after) =>
+    before.memory &&
+    after.memory &&
+    !isEqual(getActiveValues(before.memory), getActiveValues(after.memory));
+
 const listAlphas = (calls) =>
     calls
         .filter(({ name }) => name.startsWith("overlay"))
@@ -138,7 +143,6 @@ export function assertFadeIsContinuous(before, after, calls) {
         !phoneState.permissions.includes("overlay");
     if (before.processId !== after.processId || [before, after].some(isInstantByDesign))
         return;
-    if (!isEqual(getActiveValues(before.memory), getActiveValues(after.memory))) return;
 
     let previousAlpha = before.overlay?.alpha ?? 0;
     for (const alpha of listAlphas(calls)) {
@@ -164,21 +168,20 @@ export function assertOriginalBrightnessIsRecoverable(
 }
 
 /** The app treats a level that it could not record as the user's own, and keeps it. */
-export function assertBrightnessMatchesState({ memory, brightness, phoneState }, original, isLoweredLevelUnknown
+export function assertBrightnessMatchesState(
+    { memory, brightness, phoneState },
+    original,
+    isLoweredLevelUnknown
 ) {
     if (!phoneState.permissions.includes("settings")) return;
     const { lowerBrightness, targetBrightnessPct } = getActiveValues(memory);
     const isLowering = memory.filter.enabled && lowerBrightness;
-if (isLowering && isLoweredLevelUnknown) return;
-const lowered = {
+    if (isLowering && isLoweredLevelUnknown) return;
+    const lowered = {
         percent: Math.min(targetBrightnessPct, original.percent),
         auto: false
     };
-    assertEqual(
-        brightness,
-        isLowering ? lowered : original,
-        "brightness"
-    );
+    assertEqual(brightness, isLowering ? lowered : original, "brightness");
 }
 
 export function assertControlsMatchState({ memory, widget, notification, phoneState }) {

@@ -1,5 +1,5 @@
 // A step is {name, args, fault}. `fault` applies to the step's device call at `callIndex`.
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import {
     activateProfile,

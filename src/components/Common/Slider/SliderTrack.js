@@ -24,7 +24,7 @@ const SliderTrack = ({ range, value, gradient, onChange }) => {
     const activeColor = { backgroundColor: colors.primary };
 
     return (
-        <GestureDetector gesture={gesture} touchAction="pan-y">
+        <GestureDetector gesture={gesture}>
             <View
                 collapsable={false}
                 style={styles.touchArea}
