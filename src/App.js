@@ -9,8 +9,6 @@ import { RuntimeContext } from "@/hooks/useRuntime";
 import { routeContext } from "@/routeContext";
 import { FONT_ASSETS } from "@/theme";
 
-
-
 SplashScreen.preventAutoHideAsync();
 
 const Routes = () => {

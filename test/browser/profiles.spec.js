@@ -9,7 +9,8 @@ import {
     submitText,
     test
 } from "../support/browserTest";
-import { dragPointer, getCenter } from "../support/gestures";
+import { createPointer, dragPointer, getCenter, movePointer } from "../support/gestures";
+import { createManyProfiles } from "../support/testData";
 
 const listStoredNames = async (phone) =>
     (await phone.look()).stored.profiles.map(({ name }) => name);
@@ -52,6 +53,39 @@ test("a vertical swipe on a row scrolls the list", async ({ page }) => {
     const start = await getCenter(row);
     await dragPointer(page, "touch", start, { ...start, y: start.y - 150 });
     expect((await row.boundingBox()).y).toBeLessThan(start.y - 150);
+});
+
+test("holding a dragged row at the edge scrolls a long list", async ({ page, phone }) => {
+    const profiles = createManyProfiles(30);
+    await phone.reset({ stored: { profiles } });
+    await openTab(page, "Profiles");
+    const start = await getCenter(page.getByTestId(`drag-handle-${profiles[0].name}`));
+    const pointer = await createPointer(page, "touch");
+    await pointer.down(start);
+    await movePointer(pointer, start, { ...start, y: 755 });
+    await expect(getRadio(page, profiles.at(-1).name)).toBeInViewport({
+        timeout: 20_000
+    });
+    await pointer.up();
+    await expect
+        .poll(async () => (await listStoredNames(phone)).indexOf(profiles[0].name))
+        .toBeGreaterThan(10);
+});
+
+test("the idle list requests no animation frames", async ({ page }) => {
+    const countFrameRequests = () =>
+        page.evaluate(async () => {
+            const requestFrame = window.requestAnimationFrame;
+            let requestCount = 0;
+            window.requestAnimationFrame = (callback) => {
+                requestCount += 1;
+                return requestFrame(callback);
+            };
+            await new Promise((resolve) => setTimeout(resolve, 500));
+            window.requestAnimationFrame = requestFrame;
+            return requestCount;
+        });
+    await expect.poll(countFrameRequests).toBe(0);
 });
 
 test("Undo expires after 5 s", async ({ page }) => {

@@ -40,12 +40,17 @@ const SavedProfileList = ({ scrollRef }) => {
     const profiles = useFocusedSelector((state) => state.profiles);
     const [menuProfile, setMenuProfile] = useState(null);
     const [profileToRename, setProfileToRename] = useState(null);
+    const [isDragging, setIsDragging] = useState(false);
     const renderItem = useCallback(
         ({ item }) => <SavedProfileRow profile={item} onOpenMenu={setMenuProfile} />,
         []
     );
+    const handleDragStart = useCallback(() => setIsDragging(true), []);
     const handleDragEnd = useCallback(
-        ({ key, toIndex }) => dispatch(profileMoved({ id: key, toIndex })),
+        ({ key, toIndex }) => {
+            setIsDragging(false);
+            dispatch(profileMoved({ id: key, toIndex }));
+        },
         [dispatch]
     );
 
@@ -62,7 +67,10 @@ const SavedProfileList = ({ scrollRef }) => {
                 dragActivationFailOffset={TOUCH_TARGET}
                 inactiveItemOpacity={1}
                 scrollableRef={scrollRef}
+                // While it is enabled, the library runs a callback on every frame.
+                autoScrollEnabled={isDragging}
                 renderItem={renderItem}
+                onDragStart={handleDragStart}
                 onDragEnd={handleDragEnd}
             />
             {menuProfile && (
