@@ -10,7 +10,6 @@ import { PLACES } from "./places";
 
 const STORAGE_KEY = "duskpane-simulated-phone";
 const SAVE_INTERVAL_MS = 500;
-const CLOCK_TICK_MS = 16;
 
 // Unlike setTimeout, a message is neither clamped to 4 ms nor throttled in a hidden tab.
 function createMicrotaskFlusher() {
@@ -31,13 +30,14 @@ export const getFirstVisitOptions = () => ({
     isClockLive: true
 });
 
-function startLiveClock(phone, api) {
-    let previousTime = Date.now();
-    setInterval(() => {
-        const elapsedMs = Math.max(0, Date.now() - previousTime);
-        previousTime = Date.now();
-        if (phone.state.isClockLive) api.tickLiveClock(elapsedMs);
-    }, CLOCK_TICK_MS);
+/** Each tick causes the next revision, so the clock ticks once a frame while it is live. */
+function startLiveClock({ phone, api, revision }) {
+    let previousTime = null;
+    revision.subscribe(() => {
+        const time = phone.state.isClockLive ? Math.round(performance.now()) : null;
+        if (time !== null) api.tickLiveClock(time - (previousTime ?? time));
+        previousTime = time;
+    });
 }
 
 /** A reload acts as a kill and a launch: the phone's state survives, the process does not. */
@@ -82,6 +82,6 @@ export function createBrowserPhone() {
 
     const api = createPhoneApi(phone);
     api.open();
-    startLiveClock(phone, api);
+    startLiveClock({ phone, api, revision });
     return { phone, api, revision };
 }

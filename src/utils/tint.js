@@ -23,7 +23,6 @@ export function computeTint({ colorTempK, intensityPct, dimPct }, maxAlpha) {
 
 /** Returns the alpha that composites to `targetAlpha` beneath `overlayAlpha`. */
 export function computePreviewAlpha(targetAlpha, overlayAlpha) {
-    "worklet";
     return Math.max(0, 1 - (1 - targetAlpha) / (1 - overlayAlpha));
 }
 

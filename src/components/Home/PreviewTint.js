@@ -1,36 +1,41 @@
 import { useEffect } from "react";
 import { StyleSheet } from "react-native";
 import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
-import { useSelector } from "react-redux";
 
 import { useRuntime } from "@/hooks/useRuntime";
 import { selectTint } from "@/state/selectors";
 import { computePreviewAlpha, formatRgb } from "@/utils/tint";
 
+function computeTintStyle({ store, overlayAlpha }) {
+    const { alpha, rgb } = selectTint(store.getState());
+    return {
+        backgroundColor: formatRgb(rgb),
+        opacity: computePreviewAlpha(alpha, overlayAlpha.get())
+    };
+}
+
 /** Adds only the tint that the real overlay is not yet drawing. */
 const PreviewTint = () => {
-    const { overlayAlpha } = useRuntime();
-    const { alpha, rgb } = useSelector(selectTint);
-    // A shared value, so that fade steps cause no render.
-    const drawnAlpha = useSharedValue(overlayAlpha.get());
+    const runtime = useRuntime();
+    // A shared value, so that slider and fade steps cause no render.
+    const tintStyle = useSharedValue(computeTintStyle(runtime));
+    const animatedStyle = useAnimatedStyle(() => ({ ...tintStyle.get() }));
 
     useEffect(() => {
-        drawnAlpha.set(overlayAlpha.get());
-        return overlayAlpha.subscribe((value) => drawnAlpha.set(value));
-    }, [drawnAlpha, overlayAlpha]);
-
-    const opacityStyle = useAnimatedStyle(() => ({
-        opacity: computePreviewAlpha(alpha, drawnAlpha.get())
-    }));
+        const updateStyle = () => tintStyle.set(computeTintStyle(runtime));
+        updateStyle();
+        const unsubscribeFromStore = runtime.store.subscribe(updateStyle);
+        const unsubscribeFromOverlay = runtime.overlayAlpha.subscribe(updateStyle);
+        return () => {
+            unsubscribeFromStore();
+            unsubscribeFromOverlay();
+        };
+    }, [runtime, tintStyle]);
 
     return (
         <Animated.View
             testID="preview-tint"
-            style={[
-                StyleSheet.absoluteFill,
-                { backgroundColor: formatRgb(rgb) },
-                opacityStyle
-            ]}
+            style={[StyleSheet.absoluteFill, animatedStyle]}
         />
     );
 };

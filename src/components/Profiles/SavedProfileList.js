@@ -1,4 +1,4 @@
-import { useCallback, useState } from "react";
+import { useCallback, useDeferredValue, useState } from "react";
 import { StyleSheet } from "react-native";
 import Sortable from "react-native-sortables";
 import { useDispatch } from "react-redux";
@@ -12,10 +12,13 @@ import { useFocusedSelector } from "@/hooks/useFocusedSelector";
 import { renameProfile, restoreDefaultProfiles } from "@/state/commands/profiles";
 import { profileMoved } from "@/state/slices/profiles";
 import { CARD_GAP, TOUCH_TARGET } from "@/theme";
+import { pickFilterValues } from "@/utils/filterValues";
 import { MAX_NAME_LENGTH } from "@/utils/profileNames";
 
 import ProfileMenu from "./ProfileMenu";
 import SavedProfileRow from "./SavedProfileRow";
+
+const INITIAL_ROW_COUNT = 8;
 
 const EmptyState = () => {
     const dispatch = useDispatch();
@@ -38,11 +41,22 @@ const EmptyState = () => {
 const SavedProfileList = ({ scrollRef }) => {
     const dispatch = useDispatch();
     const profiles = useFocusedSelector((state) => state.profiles);
-    const [menuProfile, setMenuProfile] = useState(null);
+    // A long list opens with its first rows, and renders the rest in the background.
+    const isListComplete = useDeferredValue(true, false);
+    const [menuProfileId, setMenuProfileId] = useState(null);
+    const menuProfile = profiles.find(({ id }) => id === menuProfileId);
     const [profileToRename, setProfileToRename] = useState(null);
     const [isDragging, setIsDragging] = useState(false);
     const renderItem = useCallback(
-        ({ item }) => <SavedProfileRow profile={item} onOpenMenu={setMenuProfile} />,
+        ({ item }) => (
+            // Without sortIndex, so that a row does not render when its position changes.
+            <SavedProfileRow
+                id={item.id}
+                name={item.name}
+                {...pickFilterValues(item)}
+                onOpenMenu={setMenuProfileId}
+            />
+        ),
         []
     );
     const handleDragStart = useCallback(() => setIsDragging(true), []);
@@ -59,7 +73,7 @@ const SavedProfileList = ({ scrollRef }) => {
         <>
             <Sortable.Grid
                 customHandle
-                data={profiles}
+                data={isListComplete ? profiles : profiles.slice(0, INITIAL_ROW_COUNT)}
                 rowGap={CARD_GAP}
                 overDrag="vertical"
                 activeItemScale={1.02}
@@ -78,7 +92,7 @@ const SavedProfileList = ({ scrollRef }) => {
                     profile={menuProfile}
                     profileCount={profiles.length}
                     onRename={() => setProfileToRename(menuProfile)}
-                    onDismiss={() => setMenuProfile(null)}
+                    onDismiss={() => setMenuProfileId(null)}
                 />
             )}
             {profileToRename && (

@@ -28,7 +28,7 @@ const DeleteBackground = () => {
 
 const renderDeleteBackground = () => <DeleteBackground />;
 
-const SavedProfileRow = ({ profile, onOpenMenu }) => {
+const SavedProfileRow = ({ onOpenMenu, ...profile }) => {
     const dispatch = useDispatch();
     // Releasing a mouse swipe also fires the row's onPress.
     const isSwipingRef = useRef(false);
@@ -56,7 +56,7 @@ const SavedProfileRow = ({ profile, onOpenMenu }) => {
                 <IconButton
                     icon="dots-vertical"
                     label={`Options for ${profile.name}`}
-                    onPress={() => onOpenMenu(profile)}
+                    onPress={() => onOpenMenu(profile.id)}
                 />
                 <Sortable.Handle>
                     <View testID={`drag-handle-${profile.name}`} style={styles.handle}>

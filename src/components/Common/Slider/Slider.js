@@ -1,13 +1,12 @@
 import clamp from "lodash/clamp";
-import { useEffect, useRef } from "react";
+import { useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Text, useTheme } from "react-native-paper";
+import { useSharedValue } from "react-native-reanimated";
+import useLatestCallback from "use-latest-callback";
 
-import IconButton from "../IconButton";
 import SliderTrack from "./SliderTrack";
-
-const REPEAT_DELAY_MS = 350;
-const REPEAT_INTERVAL_MS = 70;
+import StepButton from "./StepButton";
 
 const STEP_COUNT_BY_KEY = {
     ArrowLeft: -1,
@@ -28,25 +27,23 @@ const ACCESSIBILITY_ACTIONS = Object.keys(STEP_COUNT_BY_ACTION).map((name) => ({
  */
 const Slider = ({ label, unit, range, value, gradient, onChange }) => {
     const { colors } = useTheme();
-    const intervalIdRef = useRef(null);
+    const thumbValue = useSharedValue(value);
+    // React state, so that it clears only after every queued change has been handled.
+    const [isDragging, setIsDragging] = useState(false);
     const valueText = `${value} ${unit}`;
 
-    function applySteps(stepCount, fromValue = value, isContinuation = false) {
+    useEffect(() => {
+        if (!isDragging) thumbValue.set(value);
+    }, [isDragging, thumbValue, value]);
+
+    // Stable callbacks, so that a new value renders neither the track nor the buttons.
+    const emitChange = useLatestCallback(onChange);
+    const applySteps = useLatestCallback((stepCount, heldValue) => {
+        const fromValue = heldValue ?? value;
         const nextValue = clamp(fromValue + stepCount * range.step, range.min, range.max);
-        if (nextValue !== fromValue) onChange(nextValue, isContinuation);
+        if (nextValue !== fromValue) onChange(nextValue, heldValue !== undefined);
         return nextValue;
-    }
-
-    const stopRepeating = () => clearInterval(intervalIdRef.current);
-    useEffect(() => stopRepeating, []);
-
-    function startRepeating(stepCount) {
-        stopRepeating();
-        let heldValue = applySteps(stepCount);
-        intervalIdRef.current = setInterval(() => {
-            heldValue = applySteps(stepCount, heldValue, true);
-        }, REPEAT_INTERVAL_MS);
-    }
+    });
 
     function handleKeyDown(event) {
         const stepCount = STEP_COUNT_BY_KEY[event.nativeEvent.key];
@@ -54,18 +51,6 @@ const Slider = ({ label, unit, range, value, gradient, onChange }) => {
         event.preventDefault();
         applySteps(stepCount);
     }
-
-    const renderStepButton = (icon, verb, stepCount) => (
-        <IconButton
-            icon={icon}
-            size={20}
-            label={`${verb} ${label.toLowerCase()}`}
-            delayLongPress={REPEAT_DELAY_MS}
-            onPress={() => applySteps(stepCount)}
-            onLongPress={() => startRepeating(stepCount)}
-            onPressOut={stopRepeating}
-        />
-    );
 
     return (
         <View>
@@ -76,7 +61,12 @@ const Slider = ({ label, unit, range, value, gradient, onChange }) => {
                 </Text>
             </View>
             <View style={styles.controls}>
-                {renderStepButton("minus", "Decrease", -1)}
+                <StepButton
+                    icon="minus"
+                    label={`Decrease ${label.toLowerCase()}`}
+                    stepCount={-1}
+                    applySteps={applySteps}
+                />
                 <View
                     accessible
                     role="slider"
@@ -95,12 +85,18 @@ const Slider = ({ label, unit, range, value, gradient, onChange }) => {
                 >
                     <SliderTrack
                         range={range}
-                        value={value}
                         gradient={gradient}
-                        onChange={onChange}
+                        thumbValue={thumbValue}
+                        onChange={emitChange}
+                        onDraggingChange={setIsDragging}
                     />
                 </View>
-                {renderStepButton("plus", "Increase", 1)}
+                <StepButton
+                    icon="plus"
+                    label={`Increase ${label.toLowerCase()}`}
+                    stepCount={1}
+                    applySteps={applySteps}
+                />
             </View>
         </View>
     );

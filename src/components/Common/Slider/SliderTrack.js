@@ -1,20 +1,18 @@
 import { LinearGradient } from "expo-linear-gradient";
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import { useTheme } from "react-native-paper";
-import Animated, { useAnimatedStyle } from "react-native-reanimated";
+import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
 
 import { TOUCH_TARGET } from "@/theme";
 
 import { useSliderGesture } from "./useSliderGesture";
 
-const SliderTrack = ({ range, value, gradient, onChange }) => {
+const SliderTrack = ({ range, gradient, thumbValue, ...callbacks }) => {
     const { colors } = useTheme();
-    const { gesture, trackWidth, thumbValue } = useSliderGesture({
-        range,
-        value,
-        onChange
-    });
+    const trackWidth = useSharedValue(0);
+    const gesture = useSliderGesture({ range, trackWidth, thumbValue, ...callbacks });
     const { min, max } = range;
     const positionStyle = useAnimatedStyle(() => ({
         transform: [
@@ -68,4 +66,4 @@ const styles = StyleSheet.create({
     thumb: { width: 4, height: 38, borderRadius: 2 }
 });
 
-export default SliderTrack;
+export default memo(SliderTrack);

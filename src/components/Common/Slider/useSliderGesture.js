@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from "react";
+import { useMemo } from "react";
 import {
     useCompetingGestures,
     usePanGesture,
@@ -6,29 +6,22 @@ import {
 } from "react-native-gesture-handler";
 import { clamp, useSharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
-import useLatestCallback from "use-latest-callback";
 
 const THUMB_HIT_RADIUS = 20;
 const HORIZONTAL_SLOP = 6;
 const VERTICAL_SLOP = 8;
 
-/**
- * Returns the gesture, and shared values for the track's width and the thumb's value.
- * The thumb moves on the UI thread, so it never waits for the store.
- */
-export function useSliderGesture({ range: { min, max, step }, value, onChange }) {
-    const emitChange = useLatestCallback(onChange);
-    // React state, so that it clears only after every queued change has been handled.
-    const [isDragging, setIsDragging] = useState(false);
-    const trackWidth = useSharedValue(0);
-    const thumbValue = useSharedValue(value);
+/** Moves the shared `thumbValue` on the UI thread, so it never waits for the store. */
+export function useSliderGesture({
+    range: { min, max, step },
+    trackWidth,
+    thumbValue,
+    onChange,
+    onDraggingChange
+}) {
     const hasChanged = useSharedValue(false);
     /** Distance from the thumb to the finger at touch-down; null if it missed the thumb. */
     const grabOffset = useSharedValue(null);
-
-    useEffect(() => {
-        if (!isDragging) thumbValue.set(value);
-    }, [isDragging, thumbValue, value]);
 
     // Memoized because each new config is sent to the native gesture handler.
     const { panConfig, tapConfig } = useMemo(() => {
@@ -50,19 +43,19 @@ export function useSliderGesture({ range: { min, max, step }, value, onChange })
             const nextValue = min + Math.round((fraction * (max - min)) / step) * step;
             if (nextValue === thumbValue.get()) return;
             thumbValue.set(nextValue);
-            scheduleOnRN(emitChange, nextValue, hasChanged.get());
+            scheduleOnRN(onChange, nextValue, hasChanged.get());
             hasChanged.set(true);
         }
 
         function startDrag(event) {
             "worklet";
-            scheduleOnRN(setIsDragging, true);
+            scheduleOnRN(onDraggingChange, true);
             moveThumb(event);
         }
 
         function endDrag() {
             "worklet";
-            scheduleOnRN(setIsDragging, false);
+            scheduleOnRN(onDraggingChange, false);
         }
 
         function handleTap(event) {
@@ -81,11 +74,17 @@ export function useSliderGesture({ range: { min, max, step }, value, onChange })
             },
             tapConfig: { maxDistance: VERTICAL_SLOP, onActivate: handleTap }
         };
-    }, [emitChange, grabOffset, hasChanged, max, min, step, thumbValue, trackWidth]);
+    }, [
+        onChange,
+        onDraggingChange,
+        grabOffset,
+        hasChanged,
+        max,
+        min,
+        step,
+        thumbValue,
+        trackWidth
+    ]);
 
-    const gesture = useCompetingGestures(
-        usePanGesture(panConfig),
-        useTapGesture(tapConfig)
-    );
-    return { gesture, trackWidth, thumbValue };
+    return useCompetingGestures(usePanGesture(panConfig), useTapGesture(tapConfig));
 }
