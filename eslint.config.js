@@ -6,7 +6,7 @@ const UI_DIRECTORIES = ["./app", "./src/components", "./src/hooks", "./src/theme
 const TIME_MESSAGE = "Use the TimeSource: timers freeze and Hermes caches the zone.";
 
 module.exports = defineConfig([
-    globalIgnores(["android", "**/dist", "**/.expo", ".ci/tools", "test-results"]),
+    globalIgnores(["android", "**/dist", "**/.expo", "test-results"]),
     expoConfig,
     {
         settings: { "import/resolver": { typescript: { project: "./jsconfig.json" } } },

@@ -12,7 +12,6 @@ const ESM_PACKAGES = [
 
 const sharedOptions = {
     moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1" },
-    modulePathIgnorePatterns: ["<rootDir>/.ci/"],
     transformIgnorePatterns: [`node_modules/(?!${ESM_PACKAGES.join("|")})`]
 };
 

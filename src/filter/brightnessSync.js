@@ -1,9 +1,10 @@
 import {
-    selectActiveValues,
     selectHasSavedBrightness,
     selectIsDenied,
     selectIsGranted,
-    selectIsStorageUnread
+    selectIsLoweringBrightness,
+    selectIsStorageUnread,
+    selectLoweredBrightness
 } from "@/state/selectors";
 import { filterChanged } from "@/state/slices/filter";
 
@@ -22,7 +23,7 @@ export function createBrightnessSync({ devices: { brightness }, store, persisten
         );
     }
 
-    async function lowerBrightness(targetLevel) {
+    async function lowerBrightness() {
         if (getState().filter.savedSystemBrightness === null) {
             await captureOriginal();
             return;
@@ -31,9 +32,8 @@ export function createBrightnessSync({ devices: { brightness }, store, persisten
         if (isCaptureUnsaved && !persistence.isSaved("filter")) return;
         isCaptureUnsaved = false;
 
-        const { savedSystemBrightness, appliedBrightness } = getState().filter;
-        const level = Math.min(targetLevel, savedSystemBrightness);
-        if (level === appliedBrightness) return;
+        const level = selectLoweredBrightness(getState());
+        if (level === getState().filter.appliedBrightness) return;
         // null marks the level as unknown, so an interrupted write is repeated.
         dispatch(filterChanged({ appliedBrightness: null }));
         if (await brightness.getAuto()) await brightness.setAuto(false);
@@ -53,11 +53,10 @@ export function createBrightnessSync({ devices: { brightness }, store, persisten
 
     return async function syncBrightness() {
         const state = getState();
-        const values = selectActiveValues(state);
-        if (state.filter.enabled && values.lowerBrightness) {
+        if (selectIsLoweringBrightness(state)) {
             // Unread storage may hold an original, making the current level a lowered one.
             if (selectIsGranted(state, "settings") && !selectIsStorageUnread(state)) {
-                await lowerBrightness(values.targetBrightnessPct);
+                await lowerBrightness();
             }
         } else if (
             selectHasSavedBrightness(state) &&

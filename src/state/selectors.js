@@ -39,6 +39,16 @@ export const selectIsStorageUnread = (state) => state.session.storageFailure ===
 export const selectHasSavedBrightness = ({ filter }) =>
     filter.savedSystemBrightness !== null || filter.savedAutoBrightness !== null;
 
+export const selectIsLoweringBrightness = (state) =>
+    state.filter.enabled && selectActiveValues(state).lowerBrightness;
+
+/** Requires a saved original, which the result never exceeds. */
+export const selectLoweredBrightness = (state) =>
+    Math.min(
+        selectActiveValues(state).targetBrightnessPct,
+        state.filter.savedSystemBrightness
+    );
+
 export const selectHasZoneChanged = ({ schedule, sun, session }) =>
     schedule.mode === "sun" &&
     hasCoordinates(sun) &&

@@ -28,7 +28,8 @@ const normalizeCoordinateText = (text) =>
         .toUpperCase()
         .replace(/[′‘’]/g, "'")
         .replace(/''|[“”]/g, '"')
-        .replace(/^"(.*)"$/, "$1")
+        .replace(/"([^°"]+)"/g, "$1")
+        .replace(/^LAT(?:ITUDE)?[:=]? ?(.+?)(?:LONGITUDE|LONG?|LNG)[:=]? ?/, "$1")
         .replace(/^GEO:|^[([] ?| ?[)\].,;]$/g, "");
 
 const parseDecimal = (text = "0") => Number(text.replace(",", "."));

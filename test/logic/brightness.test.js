@@ -1,3 +1,5 @@
+import { WakeReason } from "@/device/interfaces";
+import { ControlCommand } from "@/state/commands/controls";
 import { adjustBrightness, adjustTint } from "@/state/commands/custom";
 
 import { Fault } from "../../dev/phone/AppProcess";
@@ -85,6 +87,19 @@ test("a lowered level is not captured as the original while storage is unread", 
     phone.clearFault();
     await phone.toggleFilter();
     expect(phone.look().brightness.percent).toBe(80);
+});
+
+test("a start after an interrupted restore lowers again", async () => {
+    const phone = await startLowered();
+    phone.setFault(Fault.KILL_AFTER, "brightness.set");
+    await phone.tapWidget("toggle");
+    phone.clearFault();
+    phone.simulation.wake({
+        reason: WakeReason.ACTION,
+        command: ControlCommand.START_FROM_WIDGET
+    });
+    await phone.advance(0);
+    expect(phone.look().brightness.percent).toBe(20);
 });
 
 test("a restore that lacks the permission completes when it is granted", async () => {

@@ -41,7 +41,7 @@ const styles = StyleSheet.create({
     },
     message: {
         flexGrow: 1,
-        flexBasis: 210,
+        flexBasis: 190,
         flexDirection: "row",
         alignItems: "center",
         gap: 16,

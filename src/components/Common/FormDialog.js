@@ -30,7 +30,11 @@ const FormDialog = ({
                     keyboardShouldPersistTaps="handled"
                     contentContainerStyle={styles.content}
                 >
-                    <Text role="heading" variant="headlineSmall">
+                    <Text
+                        role="heading"
+                        variant="headlineSmall"
+                        maxFontSizeMultiplier={1.5}
+                    >
                         {title}
                     </Text>
                     {children}

@@ -11,7 +11,7 @@ const selectBlueReductionPct = (state) => computeBlueReductionPct(selectTint(sta
 const BlueReadout = () => {
     const reductionPct = useSelector(selectBlueReductionPct);
     return (
-        <Text variant="labelLarge" style={styles.badge}>
+        <Text variant="labelLarge" maxFontSizeMultiplier={1.5} style={styles.badge}>
             {reductionPct > 0
                 ? `${reductionPct} % less blue on white`
                 : "No blue reduction"}

@@ -31,13 +31,18 @@ const CustomActions = () => {
                 {hasPrevious && (
                     <Button
                         icon="history"
-                        style={styles.previous}
+                        style={styles.pairedButton}
                         onPress={() => dispatch(swapPreviousCustom())}
                     >
                         Previous Custom
                     </Button>
                 )}
-                <Button mode="contained" icon="plus" onPress={openSaveDialog}>
+                <Button
+                    mode="contained"
+                    icon="plus"
+                    style={hasPrevious && styles.pairedButton}
+                    onPress={openSaveDialog}
+                >
                     Save as profile
                 </Button>
             </ButtonRow>
@@ -55,7 +60,7 @@ const CustomActions = () => {
 };
 
 const styles = StyleSheet.create({
-    previous: { marginRight: "auto" }
+    pairedButton: { flexGrow: 1 }
 });
 
 export default CustomActions;

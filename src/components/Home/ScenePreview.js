@@ -1,5 +1,5 @@
 import { LinearGradient } from "expo-linear-gradient";
-import { Image, StyleSheet, View } from "react-native";
+import { Image, StyleSheet, View, useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import ContentColumn from "@/components/Common/ContentColumn";
@@ -10,8 +10,16 @@ import FilterStatus from "./FilterStatus";
 import FilterToggle from "./FilterToggle";
 import PreviewTint from "./PreviewTint";
 
+const MAX_HEIGHT = 264;
+// Keeps the profile selector in view in landscape.
+const MAX_WINDOW_FRACTION = 0.36;
+const SCRIM_HEIGHT = 155;
+
 const ScenePreview = () => {
     const insets = useSafeAreaInsets();
+    const { height, fontScale } = useWindowDimensions();
+    const minHeight = Math.min(MAX_HEIGHT, height * MAX_WINDOW_FRACTION);
+    const scrimStart = Math.max(0, 1 - (SCRIM_HEIGHT * fontScale) / minHeight);
     return (
         <View style={[styles.scene, { paddingTop: insets.top }]}>
             <View aria-hidden style={StyleSheet.absoluteFill}>
@@ -22,11 +30,11 @@ const ScenePreview = () => {
                 <PreviewTint />
                 <LinearGradient
                     colors={SCENE_COLORS.scrim}
-                    locations={[0.45, 1]}
+                    locations={[scrimStart, 1]}
                     style={StyleSheet.absoluteFill}
                 />
             </View>
-            <ContentColumn style={styles.content}>
+            <ContentColumn style={[styles.content, { minHeight }]}>
                 <BlueReadout />
                 <View style={styles.controls}>
                     <FilterStatus />
@@ -45,7 +53,6 @@ const styles = StyleSheet.create({
     },
     image: { width: "100%", height: "100%" },
     content: {
-        minHeight: 264,
         paddingTop: 16,
         paddingBottom: 20,
         justifyContent: "space-between"

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, View, useWindowDimensions } from "react-native";
 import { Text, useTheme } from "react-native-paper";
 import { useSelector } from "react-redux";
 
@@ -12,10 +12,13 @@ import { formatLevels } from "@/utils/filterValues";
 
 import Swatch from "./Swatch";
 
+const MIN_WIDTH_FOR_INLINE_CONTROLS = 384;
+
 /** `children` are the row's trailing controls. */
 const ProfileRow = ({ profile, onPress, children }) => {
     const { colors } = useTheme();
     const isCompact = useIsCompact();
+    const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_INLINE_CONTROLS;
     const isActive = useSelector((state) => state.filter.activeProfileId === profile.id);
     const textColor = isActive && { color: colors.onSecondaryContainer };
 
@@ -50,7 +53,7 @@ const ProfileRow = ({ profile, onPress, children }) => {
                     </SupportingText>
                 </View>
             </Touchable>
-            <View style={[styles.row, isCompact && styles.cornerControls]}>
+            <View style={[!isNarrow && styles.row, isCompact && styles.cornerControls]}>
                 {children}
             </View>
         </Card>
@@ -70,7 +73,7 @@ const styles = StyleSheet.create({
     texts: { flexShrink: 1 },
     heading: { gap: 6, paddingRight: 8 },
     name: { flexShrink: 1, textAlign: "left" },
-    cornerControls: { position: "absolute", top: 22, right: 0 }
+    cornerControls: { flexDirection: "row", position: "absolute", top: 22, right: 0 }
 });
 
 export default ProfileRow;

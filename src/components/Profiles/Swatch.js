@@ -25,7 +25,7 @@ const Swatch = ({ values }) => {
 };
 
 const styles = StyleSheet.create({
-    swatch: { borderRadius: 14, overflow: "hidden", pointerEvents: "none" },
+    swatch: { width: SIZE, borderRadius: 14, overflow: "hidden", pointerEvents: "none" },
     image: { width: SIZE, height: SIZE }
 });
 

@@ -72,15 +72,13 @@ const LocationCard = () => {
                 </SupportingText>
             )}
             <ButtonRow style={styles.actions}>
-                <Button
-                    style={styles.leadingAction}
-                    onPress={() => setIsDialogOpen(true)}
-                >
+                <Button style={styles.action} onPress={() => setIsDialogOpen(true)}>
                     Enter coordinates
                 </Button>
                 {isDenied && !hasCoordinates(sun) ? (
                     <Button
                         mode="contained"
+                        style={styles.action}
                         onPress={() => router.navigate("/permissions")}
                     >
                         Grant
@@ -88,6 +86,7 @@ const LocationCard = () => {
                 ) : (
                     <Button
                         mode="contained-tonal"
+                        style={styles.action}
                         loading={isLocating}
                         onPress={() => dispatch(requestLocationUpdate())}
                     >
@@ -114,7 +113,7 @@ const LocationCard = () => {
 const styles = StyleSheet.create({
     warning: { paddingHorizontal: 16, paddingBottom: 12 },
     actions: { paddingHorizontal: 12, paddingBottom: 12 },
-    leadingAction: { marginRight: "auto" }
+    action: { flexGrow: 1 }
 });
 
 export default LocationCard;

@@ -12,6 +12,7 @@ import {
     createProfile
 } from "@/utils/profiles";
 
+import { selectIsLoweringBrightness, selectLoweredBrightness } from "../selectors";
 import { customSlice } from "../slices/custom";
 import { filterSlice } from "../slices/filter";
 import { scheduleSlice } from "../slices/schedule";
@@ -89,6 +90,16 @@ export function repairReferences(slices) {
     return { ...slices, profiles, filter, schedule };
 }
 
+/** A mismatch means that a kill interrupted a brightness change, so the level is unknown. */
+function discardStaleBrightness(slices) {
+    const isCurrent =
+        selectIsLoweringBrightness(slices) &&
+        slices.filter.appliedBrightness === selectLoweredBrightness(slices);
+    return isCurrent
+        ? slices
+        : { ...slices, filter: { ...slices.filter, appliedBrightness: null } };
+}
+
 /** `textsBySlice` maps slice names to stored JSON. `createdAt` dates any new profile. */
 export function recoverSlices(textsBySlice, createdAt) {
     let isDamaged = false;
@@ -114,5 +125,5 @@ export function recoverSlices(textsBySlice, createdAt) {
         onDamage();
     }
     if (isDamaged) slices.settings.hasUnreportedDamage = true;
-    return repairReferences(slices);
+    return discardStaleBrightness(repairReferences(slices));
 }
