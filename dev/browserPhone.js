@@ -3,10 +3,10 @@ import throttle from "lodash/throttle";
 
 import { createObservable } from "@/utils/observable";
 
+import { LOCATIONS } from "./locations";
 import { SimulatedPhone } from "./phone/SimulatedPhone";
 import { createPhoneApi } from "./phone/phoneApi";
 import { createPhoneState } from "./phone/phoneState";
-import { PLACES } from "./places";
 
 const STORAGE_KEY = "duskpane-simulated-phone";
 const SAVE_INTERVAL_MS = 500;
@@ -26,7 +26,7 @@ function createMicrotaskFlusher() {
 /** A first visit: a fresh install with a live clock in the browser's zone. */
 export const getFirstVisitOptions = () => ({
     zone: Intl.DateTimeFormat().resolvedOptions().timeZone,
-    location: PLACES.London,
+    location: LOCATIONS.London,
     isClockLive: true
 });
 
@@ -62,9 +62,11 @@ export function createBrowserPhone() {
     const phone = new SimulatedPhone({
         logger: console,
         flushMicrotasks: createMicrotaskFlusher(),
-        onLink: (route) => router.navigate(route),
+        // On Android, expo-router pops back to the tabs for an incoming link to Home.
+        onLink: (route) =>
+            route === "/" ? router.dismissTo(route) : router.navigate(route),
         onActivityStart() {
-            // The app's root mounts on the next render, and starts from the address bar.
+            // The app's root mounts on the next render.
             history.replaceState(null, "", "/");
             revision.set(revision.get() + 1);
         },

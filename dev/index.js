@@ -1,3 +1,6 @@
+// sort-imports-ignore
+import "./resetAddress";
+
 import { registerRootComponent } from "expo";
 import { enableScreens } from "react-native-screens";
 

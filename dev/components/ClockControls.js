@@ -1,4 +1,5 @@
 import moment from "moment";
+import { useState } from "react";
 
 import { MINUTE_MS, toInstant, toLocalTime } from "@/utils/localTime";
 
@@ -17,10 +18,13 @@ const ClockControls = () => {
     const zone = createZone(usePhoneSelector(({ state }) => state.zone));
     const isClockLive = usePhoneSelector(({ state }) => state.isClockLive);
     const is24Hour = usePhoneSelector(({ state }) => state.is24Hour);
+    const [draftTime, setDraftTime] = useState(null);
     const switchInstant = usePhoneSelector(selectSwitchInstant);
 
-    function submitClock(formData) {
-        const instant = toInstant(moment.utc(formData.get("localTime")), zone);
+    function submitClock(event) {
+        event.preventDefault();
+        setDraftTime(null);
+        const instant = toInstant(moment.utc(draftTime ?? localTime), zone);
         api.setClock(new Date(instant).toISOString());
     }
 
@@ -33,12 +37,12 @@ const ClockControls = () => {
         <>
             <form className="buttons" action={submitClock}>
                 <input
-                    key={localTime}
                     required
                     type="datetime-local"
                     name="localTime"
                     aria-label="Date and time"
-                    defaultValue={localTime}
+                    value={draftTime ?? localTime}
+                    onChange={({ target }) => setDraftTime(target.value)}
                 />
                 <button>Set</button>
             </form>

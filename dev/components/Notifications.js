@@ -3,7 +3,7 @@ import AppIcon from "./AppIcon";
 import Glyph from "./Glyph";
 import { usePhoneApi, usePhoneSelector } from "./usePhone";
 
-const Notification = ({ title, text, actions = [] }) => {
+const Notification = ({ title, text, actions = [], onDismiss }) => {
     const api = usePhoneApi();
     return (
         <div className="notification">
@@ -14,11 +14,7 @@ const Notification = ({ title, text, actions = [] }) => {
                     {text}
                 </span>
             </button>
-            <button
-                className="plain"
-                aria-label="Swipe away"
-                onClick={() => api.dismissNotifications()}
-            >
+            <button className="plain" aria-label="Swipe away" onClick={onDismiss}>
                 <Glyph name="close" />
             </button>
             <div className="notification-actions">
@@ -37,6 +33,7 @@ const Notification = ({ title, text, actions = [] }) => {
 };
 
 const Notifications = () => {
+    const api = usePhoneApi();
     const notification = usePhoneSelector(({ state }) => getVisibleNotification(state));
     const notice = usePhoneSelector(({ state }) => state.notice);
     const isAllowed = usePhoneSelector(({ state }) =>
@@ -53,8 +50,10 @@ const Notifications = () => {
     }
     return (
         <>
-            {notification && <Notification {...notification} />}
-            {notice && <Notification {...notice} />}
+            {notification && (
+                <Notification {...notification} onDismiss={api.dismissNotification} />
+            )}
+            {notice && <Notification {...notice} onDismiss={api.dismissNotice} />}
         </>
     );
 };

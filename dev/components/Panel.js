@@ -2,9 +2,9 @@ import { createPortal } from "react-dom";
 import { useWindowDimensions } from "react-native";
 
 import ClockControls from "./ClockControls";
+import LocationControls from "./LocationControls";
 import Notifications from "./Notifications";
 import PermissionControls from "./PermissionControls";
-import PlaceControls from "./PlaceControls";
 import SystemControls from "./SystemControls";
 import Widgets from "./Widgets";
 
@@ -45,7 +45,7 @@ const Panel = ({ isDrawerOpen, onCloseDrawer }) => {
                     <SystemControls />
                 </Section>
                 <Section title="Place">
-                    <PlaceControls />
+                    <LocationControls />
                 </Section>
                 <Section title="Granted permissions">
                     <PermissionControls />

@@ -123,8 +123,11 @@ function defineUserActions(phone) {
             const button = actions.find((action) => action.id === id);
             if (button) await tapButton(button);
         },
-        dismissNotifications() {
-            Object.assign(phone.state, { notification: null, notice: null });
+        dismissNotification() {
+            phone.state.notification = null;
+        },
+        dismissNotice() {
+            phone.state.notice = null;
         }
     };
 }

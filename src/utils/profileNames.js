@@ -5,6 +5,11 @@ import { normalizeText } from "./typedText";
 export const CUSTOM_NAME = "Custom";
 export const MAX_NAME_LENGTH = 30;
 
+// Bounds a name padded with combining marks, which do not count as characters.
+const MAX_CODE_UNITS = 16 * MAX_NAME_LENGTH;
+
+const BLANK_NAME = /^[\s\p{Default_Ignorable_Code_Point}\u2800]*$/u;
+const MARKS_AND_TAGS = /[\p{M}\u{e0020}-\u{e007f}]/gu;
 const JOINERS_AND_VARIATION_SELECTORS = /\u200c|\u200d|\ufe0e|\ufe0f/g;
 
 // Upper-casing folds "ß" and the final sigma, which lower-casing alone does not.
@@ -14,8 +19,10 @@ export const getNameKey = (name) =>
         .toLowerCase()
         .toUpperCase();
 
-// lodash keeps emoji sequences and combining marks together; Hermes lacks Intl.Segmenter.
-const countCharacters = (name) => toArray(normalizeText(name)).length;
+// Hermes lacks Intl.Segmenter. lodash's toArray keeps an emoji sequence together.
+const isTooLong = (name) =>
+    name.length > MAX_CODE_UNITS ||
+    toArray(name.replace(MARKS_AND_TAGS, "")).length > MAX_NAME_LENGTH;
 
 export function findProfileByName(profiles, name) {
     const key = getNameKey(name);
@@ -24,12 +31,12 @@ export function findProfileByName(profiles, name) {
 
 /** Returns the user-facing reason that `name` is invalid beside `otherProfiles`, or null. */
 export function getNameError(name, otherProfiles) {
-    const key = getNameKey(name);
-    if (key === "") return "Enter a name";
-    if (countCharacters(name) > MAX_NAME_LENGTH) {
+    const text = normalizeText(name);
+    if (BLANK_NAME.test(text)) return "Enter a name";
+    if (isTooLong(text)) {
         return `Use ${MAX_NAME_LENGTH} characters or fewer`;
     }
-    if (key === getNameKey(CUSTOM_NAME)) {
+    if (getNameKey(name) === getNameKey(CUSTOM_NAME)) {
         return `“${CUSTOM_NAME}” is reserved for the unsaved filter`;
     }
     const duplicate = findProfileByName(otherProfiles, name);

@@ -6,9 +6,6 @@ import { getSunTimes, getSunTimesToday, hasCoordinates } from "./sun";
 
 export const FADE_RANGE = { min: 0, max: 60, step: 1 };
 
-// Two consecutive events hold one of each type.
-const EVENTS_PER_SIDE = 2;
-
 function listCustomEvents({ onTime, offTime }, dayIndex, zone) {
     const createEvent = (type, timeOfDay) => {
         const localTime = moment.utc(dayIndex * DAY_MS + parseTimeOfDay(timeOfDay));
@@ -26,7 +23,9 @@ function listSunEvents(coordinates, dayIndex) {
     ].filter((event) => event.instant !== null);
 }
 
-/** Widens a range of days around `now`. Even the poles have both events every year. */
+const hasBothTypes = (events) => events.some((event) => event.type !== events[0].type);
+
+/** Widens a range of days around `now`. Every latitude has both events each year. */
 function findSurroundingEvents(listEvents, now) {
     let firstDayIndex = Math.floor(now / DAY_MS);
     let lastDayIndex = firstDayIndex;
@@ -34,11 +33,11 @@ function findSurroundingEvents(listEvents, now) {
     const getPastEvents = () => events.filter((event) => event.instant <= now);
     const getFutureEvents = () => events.filter((event) => event.instant > now);
 
-    while (getPastEvents().length < EVENTS_PER_SIDE) {
+    while (!hasBothTypes(getPastEvents())) {
         firstDayIndex -= 1;
         events.unshift(...listEvents(firstDayIndex));
     }
-    while (getFutureEvents().length < EVENTS_PER_SIDE) {
+    while (!hasBothTypes(getFutureEvents())) {
         lastDayIndex += 1;
         events.push(...listEvents(lastDayIndex));
     }

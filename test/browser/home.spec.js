@@ -85,6 +85,27 @@ test("a profile selected on Profiles is in view on Home", async ({ page, phone }
     await expect(getRadio(page, "夜間読書 3")).toBeInViewport({ ratio: 1 });
 });
 
+test("a notification tap on Permissions returns to the existing Home", async ({
+    page,
+    phone
+}) => {
+    await phone.reset({ permissions: ["notifications"] });
+    await phone.tapWidget("toggle");
+    await expect(page.getByRole("heading", { name: "Permissions" })).toBeVisible();
+    await phone.open("/");
+    await expect(getToggle(page)).toBeVisible();
+    await expect(page.getByTestId("preview-tint")).toHaveCount(1);
+});
+
+test("a notification tap on another tab opens Home", async ({ page, phone }) => {
+    await phone.reset();
+    await openTab(page, "Profiles");
+    await getButton(page, "More options").click();
+    await phone.open("/");
+    await expect(getToggle(page)).toBeVisible();
+    await expect(page.getByRole("dialog")).toHaveCount(0);
+});
+
 test("the disabled brightness switch leads to Permissions", async ({ page, phone }) => {
     await phone.reset({ permissions: listPermissionsExcept("settings") });
     const brightnessSwitch = page.getByRole("switch", {

@@ -82,7 +82,7 @@ describe("notification", () => {
         "returns after a dismissal on %s",
         async (method) => {
             const phone = await startPhone();
-            await phone.dismissNotifications();
+            await phone.dismissNotification();
             await phone[method]();
             expect(phone.look().notification).not.toBeNull();
         }

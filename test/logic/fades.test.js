@@ -126,6 +126,13 @@ test.each([Fault.REJECT, Fault.HANG])(
     }
 );
 
+test("Off works when the schedule cannot be evaluated", async () => {
+    const phone = await startHalfwayThroughLongFade();
+    phone.simulation.state.zone = "Invalid/Zone";
+    await phone.toggleFilter();
+    expect(phone.look().overlay).toBeNull();
+});
+
 test("a failed removal of the window is retried", async () => {
     const phone = await startPhone();
     await phone.toggleFilter();

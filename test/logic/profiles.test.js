@@ -8,7 +8,7 @@ import {
     saveProfile
 } from "@/state/commands/profiles";
 import { updateSchedule } from "@/state/commands/schedule";
-import { undoLastChange } from "@/state/commands/undo";
+import { undoChanges } from "@/state/commands/undo";
 import { profileMoved } from "@/state/slices/profiles";
 
 import { createManyProfiles, createValues } from "../support/testData";
@@ -31,6 +31,8 @@ describe("names", () => {
     test.each([
         ["", "Enter a name"],
         [" \u200b\u200d\t", "Enter a name"],
+        ["\u3164\u2800\u034f", "Enter a name"],
+        [`x${"\u0301".repeat(999)}`, "Use 30 characters or fewer"],
         ["x".repeat(31), "Use 30 characters or fewer"],
         [" cUSTOM ", "“Custom” is reserved for the unsaved filter"],
         ["reading\u00a0", "A profile named “Reading” already exists"],
@@ -45,6 +47,7 @@ describe("names", () => {
         ["Cafe\u0301", "Café"],
         ["👨‍👩‍👧".repeat(30), "👨‍👩‍👧".repeat(30)],
         ["قراءة", "قراءة"],
+        ["रात में पढ\u093cने के लिए हल्की रोशनी", "रात में पढ\u093cने के लिए हल्की रोशनी"],
         ["__proto__", "__proto__"]
     ])("%j is saved as %j", async (name, expectedName) => {
         await phone.dispatch(saveProfile(name, VALUES));
@@ -75,7 +78,7 @@ test("Undo reverts a replacement with Custom's values", async () => {
     const { profiles } = phone.look().stored;
     await phone.dispatch(replaceProfileWithCustom(profiles[0].id));
     expect(phone.look().stored.profiles[0]).toMatchObject(VALUES);
-    await phone.dispatch(undoLastChange());
+    await phone.dispatch(undoChanges());
     expect(phone.look().stored.profiles).toEqual(profiles);
 });
 
@@ -111,13 +114,13 @@ describe("deleting the active profile", () => {
     });
 
     test("is reverted completely by Undo", async () => {
-        await phone.dispatch(undoLastChange());
+        await phone.dispatch(undoChanges());
         expect(phone.look().stored).toEqual(storedBefore);
     });
 
     test("Undo keeps a later edit of Custom", async () => {
         await phone.dispatch(adjustTint({ field: "dimPct", value: 33 }));
-        await phone.dispatch(undoLastChange());
+        await phone.dispatch(undoChanges());
         expect(phone.look().stored).toMatchObject({
             custom: { dimPct: 33 },
             filter: { activeProfileId: "custom" }
@@ -126,7 +129,7 @@ describe("deleting the active profile", () => {
 
     test("Undo keeps a later selection", async () => {
         await activateByName("Movie");
-        await phone.dispatch(undoLastChange());
+        await phone.dispatch(undoChanges());
         expect(phone.look().stored.filter.activeProfileId).toBe(
             phone.getProfileId("Movie")
         );
@@ -138,22 +141,31 @@ describe("Undo", () => {
         await deleteByName("Evening");
         await deleteByName("Reading");
         expect(getSnackbarText()).toBe("2 profiles deleted");
-        await phone.dispatch(undoLastChange());
+        await phone.dispatch(undoChanges());
         expect(phone.getProfileNames()).toEqual(DEFAULT_NAMES);
+    });
+
+    test("reverts a deletion and repeated replacements together", async () => {
+        const { profiles } = phone.look().stored;
+        await deleteByName("Movie");
+        await phone.dispatch(replaceProfileWithCustom(profiles[0].id));
+        await phone.dispatch(replaceProfileWithCustom(profiles[0].id));
+        await phone.dispatch(undoChanges());
+        expect(phone.look().stored.profiles).toEqual(profiles);
     });
 
     test("excludes a deletion whose snackbar has expired", async () => {
         await deleteByName("Evening");
         await phone.dispatch(dismissSnackbar(phone.getState().session.snackbar.id));
         await deleteByName("Reading");
-        await phone.dispatch(undoLastChange());
+        await phone.dispatch(undoChanges());
         expect(phone.getProfileNames()).toEqual(["Reading", "Movie", "Dim"]);
     });
 
     test("adds a suffix if the name has been reused", async () => {
         await deleteByName("Movie");
         await phone.dispatch(saveProfile("movie", VALUES));
-        await phone.dispatch(undoLastChange());
+        await phone.dispatch(undoChanges());
         expect(phone.getProfileNames()).toEqual([
             "Reading",
             "Evening",

@@ -1,6 +1,6 @@
 import { adjustTint } from "@/state/commands/custom";
 import { deleteProfile, saveProfile } from "@/state/commands/profiles";
-import { undoLastChange } from "@/state/commands/undo";
+import { undoChanges } from "@/state/commands/undo";
 
 import { Fault } from "../../dev/phone/AppProcess";
 import version1Snapshot from "../fixtures/storage-v1.json";
@@ -187,7 +187,7 @@ describe("after a failed read", () => {
     test("an Undo offered meanwhile does not apply to the stored profiles", async () => {
         await phone.dispatch(deleteProfile("default-0"));
         await recoverStorage();
-        await phone.dispatch(undoLastChange());
+        await phone.dispatch(undoChanges());
         expect(phone.getProfileNames()).toEqual(["Night", "Nap"]);
     });
 

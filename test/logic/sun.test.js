@@ -83,6 +83,35 @@ describe("sun events", () => {
         }
     );
 
+    test.each([90, 89.91, -89.95, 89.4])(
+        "a year at latitude %d switches on and off",
+        async (lat) => {
+            const phone = await startPhone({
+                stored: {
+                    ...createSunSchedule({ lat, lon: 0 }),
+                    filter: { enabled: lat > 0 }
+                }
+            });
+            await phone.setScreen(false);
+            phone.clearCalls();
+            await phone.advance(365 * DAY);
+            const names = phone.listCalls("overlay").map(({ name }) => name);
+            expect(names).toEqual(
+                expect.arrayContaining(["overlay.show", "overlay.hide"])
+            );
+            expect(phone.warnings).toEqual([]);
+        }
+    );
+
+    test("the last sunset before polar day counts for the date on which it falls", async () => {
+        const phone = await startPhone({
+            now: "2027-05-17T22:06Z",
+            zone: "Europe/Oslo",
+            stored: createSunSchedule(TROMSO)
+        });
+        expect(phone.look().stored.sun.sunsetAt).toMatch(/^2027-05-17T22:/);
+    });
+
     test("without coordinates nothing switches", async () => {
         const phone = await startPhone({ stored: { schedule: { mode: "sun" } } });
         await phone.advance(2 * DAY);

@@ -54,7 +54,8 @@ const NAME_STEMS = [
     "A long name for late nights",
     "قراءة قبل النوم",
     "🌙🛏️ Bedtime 👨‍👩‍👧",
-    "夜間読書"
+    "夜間読書",
+    "Schlafzimmerbeleuchtung"
 ];
 
 export const createManyProfiles = (count) =>

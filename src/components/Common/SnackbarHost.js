@@ -4,7 +4,7 @@ import { Snackbar } from "react-native-paper";
 import { useDispatch, useSelector } from "react-redux";
 
 import { dismissSnackbar } from "@/state/commands/messages";
-import { undoLastChange } from "@/state/commands/undo";
+import { undoChanges } from "@/state/commands/undo";
 import { SCREEN_MARGIN, TOUCH_TARGET } from "@/theme";
 
 const DURATION_MS = 5000;
@@ -19,7 +19,7 @@ const SnackbarHost = ({ bottomOffset }) => {
     const undoAction = {
         label: "Undo",
         contentStyle: styles.action,
-        onPress: () => dispatch(undoLastChange())
+        onPress: () => dispatch(undoChanges())
     };
     return (
         <Snackbar
@@ -27,7 +27,7 @@ const SnackbarHost = ({ bottomOffset }) => {
             key={snackbar.id}
             visible
             duration={DURATION_MS}
-            action={snackbar.undo ? undoAction : undefined}
+            action={snackbar.undoEntries.length > 0 ? undoAction : undefined}
             style={styles.snackbar}
             wrapperStyle={{ paddingBottom: bottomOffset }}
             onDismiss={() => dispatch(dismissSnackbar(snackbar.id))}

@@ -72,7 +72,7 @@ const styles = StyleSheet.create({
     },
     texts: { flexShrink: 1 },
     heading: { gap: 6, paddingRight: 8 },
-    name: { flexShrink: 1, textAlign: "left" },
+    name: { flexShrink: 1, minWidth: 0, textAlign: "left" },
     cornerControls: { flexDirection: "row", position: "absolute", top: 22, right: 0 }
 });
 

@@ -13,7 +13,7 @@ import { useCurrentMinute } from "@/hooks/useCurrentMinute";
 import { useIsDenied } from "@/hooks/useIsDenied";
 import { setManualLocation } from "@/state/commands/location";
 import { requestLocationUpdate } from "@/state/commands/prompts";
-import { selectHasZoneChanged } from "@/state/selectors";
+import { selectHasZoneChanged, selectIsDenied } from "@/state/selectors";
 import { formatCoordinates, parseCoordinates } from "@/utils/coordinates";
 import { formatAge } from "@/utils/localTime";
 import { hasCoordinates } from "@/utils/sun";
@@ -27,7 +27,8 @@ const FAILURE_TEXTS = {
 
 function selectWarning(state) {
     const { locationFailure } = state.session;
-    if (locationFailure) return FAILURE_TEXTS[locationFailure];
+    const isResolved = locationFailure === "denied" && !selectIsDenied(state, "location");
+    if (locationFailure && !isResolved) return FAILURE_TEXTS[locationFailure];
     return selectHasZoneChanged(state)
         ? "Your time zone changed. Update your location to keep these times right."
         : null;

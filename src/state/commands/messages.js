@@ -3,8 +3,8 @@ import { nanoid } from "@reduxjs/toolkit";
 import { sessionChanged } from "../slices/session";
 import { settingsChanged } from "../slices/settings";
 
-export const showSnackbar = (text, undo = null) =>
-    sessionChanged({ snackbar: { id: nanoid(), text, undo } });
+export const showSnackbar = (text, undoEntries = []) =>
+    sessionChanged({ snackbar: { id: nanoid(), text, undoEntries } });
 
 /** Has no effect if a newer snackbar has replaced the one with `id`. */
 export const dismissSnackbar = (id) => (dispatch, getState) => {

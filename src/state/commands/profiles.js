@@ -18,6 +18,7 @@ import { scheduleChanged } from "../slices/schedule";
 import { settingsChanged } from "../slices/settings";
 import { activateProfile, replaceCustom } from "./custom";
 import { showSnackbar } from "./messages";
+import { offerUndo } from "./undo";
 
 /** Appends {name, values, isDefault} without validation, and returns the new id. */
 export const appendProfile =
@@ -52,15 +53,11 @@ export const replaceProfileWithCustom = (id) => (dispatch, getState) => {
     const profile = selectProfileById(getState(), id);
     if (!profile) return;
     dispatch(profileChanged({ id, changes: pickFilterValues(getState().custom) }));
-    dispatch(
-        showSnackbar(`${profile.name} now has Custom’s values`, {
-            replacedProfile: profile
-        })
-    );
+    dispatch(offerUndo({ type: "replace", profile }));
 };
 
 export const deleteProfile = (id) => (dispatch, getState) => {
-    const { custom, filter, schedule, session } = getState();
+    const { custom, filter, schedule } = getState();
     const profile = selectProfileById(getState(), id);
     if (!profile) return;
 
@@ -71,13 +68,7 @@ export const deleteProfile = (id) => (dispatch, getState) => {
     if (wasScheduled) dispatch(scheduleChanged({ profileId: CURRENT_PROFILE_ID }));
 
     const customChange = wasActive ? { before: custom, after: getState().custom } : null;
-    const deletions = [
-        ...(session.snackbar?.undo?.deletions ?? []),
-        { profile, customChange, wasScheduled }
-    ];
-    const subject =
-        deletions.length === 1 ? profile.name : `${deletions.length} profiles`;
-    dispatch(showSnackbar(`${subject} deleted`, { deletions }));
+    dispatch(offerUndo({ type: "delete", profile, customChange, wasScheduled }));
 };
 
 function describeRestoration(addedCount, missingCount) {

@@ -71,8 +71,7 @@ const applyDecision = (decision, wakeReason) => (dispatch, getState) => {
     }
 };
 
-/** The only routine that switches the filter by schedule. `wakeReason` is optional. */
-export const applySchedule =
+const evaluateSchedule =
     (wakeReason) =>
     (dispatch, getState, { time }) => {
         const now = time.getNow();
@@ -95,6 +94,21 @@ export const applySchedule =
             sessionChanged({ upcoming: describeUpcoming(timeline, state, now, time) })
         );
         if (state.schedule.mode === "sun") dispatch(refreshSunCache(now));
+    };
+
+/**
+ * The only routine that switches the filter by schedule. `wakeReason` is optional.
+ * It never throws, because it runs ahead of every Off command.
+ */
+export const applySchedule =
+    (wakeReason) =>
+    (dispatch, getState, { logger }) => {
+        try {
+            dispatch(evaluateSchedule(wakeReason));
+        } catch (error) {
+            logger.warn("Schedule evaluation failed", error);
+            dispatch(sessionChanged({ upcoming: null }));
+        }
     };
 
 /** Dispatches an action that changes the timeline. */

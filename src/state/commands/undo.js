@@ -1,4 +1,4 @@
-// session.snackbar.undo is null, {replacedProfile} or {deletions}.
+// An undo entry is {type: "delete" | "replace", profile}, with the profile as it was.
 import isEqual from "lodash/isEqual";
 
 import { pickFilterValues } from "@/utils/filterValues";
@@ -38,12 +38,31 @@ const revertDeletion =
         }
     };
 
-export const undoLastChange = () => (dispatch, getState) => {
-    const { replacedProfile, deletions = [] } = getState().session.snackbar?.undo ?? {};
+const revertReplacement = ({ profile }) =>
+    profileChanged({ id: profile.id, changes: pickFilterValues(profile) });
+
+const selectUndoEntries = (state) => state.session.snackbar?.undoEntries ?? [];
+
+function describeEntries(entries) {
+    const verb = entries.every(({ type }) => type === "delete") ? "deleted" : "changed";
+    const profileCount = new Set(entries.map(({ profile }) => profile.id)).size;
+    const subject =
+        profileCount === 1 ? entries[0].profile.name : `${profileCount} profiles`;
+    return `${subject} ${verb}`;
+}
+
+/** Changes made while a snackbar is showing share it, and are undone together. */
+export const offerUndo = (entry) => (dispatch, getState) => {
+    const entries = [...selectUndoEntries(getState()), entry];
+    dispatch(showSnackbar(describeEntries(entries), entries));
+};
+
+export const undoChanges = () => (dispatch, getState) => {
+    const entries = selectUndoEntries(getState());
     dispatch(sessionChanged({ snackbar: null }));
-    if (replacedProfile) {
-        const changes = pickFilterValues(replacedProfile);
-        dispatch(profileChanged({ id: replacedProfile.id, changes }));
+    for (const entry of [...entries].reverse()) {
+        dispatch(
+            entry.type === "delete" ? revertDeletion(entry) : revertReplacement(entry)
+        );
     }
-    [...deletions].reverse().forEach((deletion) => dispatch(revertDeletion(deletion)));
 };

@@ -34,7 +34,7 @@ export const sessionSlice = createSlice({
         locationFailure: null,
         /** {id, title, text}: the latest one-time system notification. */
         notice: null,
-        /** {id, text, undo}; see commands/undo.js. */
+        /** {id, text, undoEntries}; see commands/undo.js. */
         snackbar: null
     },
     reducers: {

@@ -100,8 +100,8 @@ function listAllowedCustoms(state, { name, args }) {
     if (name === "delete" && profile?.id === pickProfileId(state, args[0])) {
         return [predictReplacement(custom, profile, profiles)];
     }
-    const deletions = (name === "undo" && state.session.snackbar?.undo?.deletions) || [];
-    const changes = deletions.flatMap(({ customChange }) => customChange ?? []);
+    const entries = (name === "undo" && state.session.snackbar?.undoEntries) || [];
+    const changes = entries.flatMap(({ customChange }) => customChange ?? []);
     const isRevertible = changes.some(({ after }) => isEqual(after, custom));
     return isRevertible ? changes.map(({ before }) => before) : [custom];
 }

@@ -21,7 +21,7 @@ import {
     setScheduleMode
 } from "@/state/commands/prompts";
 import { updateSchedule } from "@/state/commands/schedule";
-import { undoLastChange } from "@/state/commands/undo";
+import { undoChanges } from "@/state/commands/undo";
 import { profileMoved } from "@/state/slices/profiles";
 import { settingsChanged } from "@/state/slices/settings";
 
@@ -125,7 +125,7 @@ export const STEP_DEFINITIONS = {
     delete: defineScreenStep(2, [index], (state, at) =>
         deleteProfile(pickProfileId(state, at))
     ),
-    undo: defineScreenStep(2, [], undoLastChange),
+    undo: defineScreenStep(2, [], undoChanges),
     restoreDefaults: defineScreenStep(1, [], restoreDefaultProfiles),
     setMode: defineScreenStep(3, [fc.constantFrom("custom", "sun", "off")], (_, mode) =>
         setScheduleMode(mode)

@@ -1,4 +1,4 @@
-export const PLACES = {
+export const LOCATIONS = {
     London: { lat: 51.51, lon: -0.13 },
     "New York": { lat: 40.71, lon: -74.01 },
     Quito: { lat: -0.18, lon: -78.47 },

@@ -1,4 +1,4 @@
-import { PLACES } from "../places";
+import { LOCATIONS } from "../locations";
 import { usePhoneApi, usePhoneSelector } from "./usePhone";
 
 const ZONE_NAMES = Intl.supportedValuesOf("timeZone");
@@ -15,13 +15,15 @@ const Select = ({ label, value, options, onChange }) => (
     </label>
 );
 
-function getPlaceName(location) {
+function getLocationName(location) {
     if (!location) return NO_FIX;
-    const name = Object.keys(PLACES).find((key) => PLACES[key].lat === location.lat);
+    const name = Object.keys(LOCATIONS).find(
+        (key) => LOCATIONS[key].lat === location.lat
+    );
     return name ?? `${location.lat}, ${location.lon}`;
 }
 
-const PlaceControls = () => {
+const LocationControls = () => {
     const api = usePhoneApi();
     const zoneName = usePhoneSelector(({ state }) => state.zone);
     const location = usePhoneSelector(({ state }) => state.location);
@@ -35,12 +37,12 @@ const PlaceControls = () => {
             />
             <Select
                 label="Location"
-                value={getPlaceName(location)}
-                options={[NO_FIX, ...Object.keys(PLACES)]}
-                onChange={(name) => api.setLocation(PLACES[name] ?? null)}
+                value={getLocationName(location)}
+                options={[NO_FIX, ...Object.keys(LOCATIONS)]}
+                onChange={(name) => api.setLocation(LOCATIONS[name] ?? null)}
             />
         </div>
     );
 };
 
-export default PlaceControls;
+export default LocationControls;
