@@ -191,6 +191,15 @@ describe("after a failed read", () => {
         expect(phone.getProfileNames()).toEqual(["Night", "Nap"]);
     });
 
+    test("an Off tap that also loads a missed off-event ends in 0.5 s", async () => {
+        await phone.advanceTo("2027-01-08T07:00Z");
+        await phone.toggleFilter();
+        phone.clearFault();
+        await phone.tapWidget("toggle");
+        await phone.advance(500);
+        expect(phone.look().overlay).toBeNull();
+    });
+
     test("the schedule resumes with the process dead", async () => {
         await phone.reboot(0);
         await phone.kill();

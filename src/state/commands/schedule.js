@@ -19,7 +19,8 @@ import { activateProfile } from "./custom";
 import { postOverlayNotice, startFilter, stopFilter } from "./power";
 
 const SUN_REFRESH_TIME = "00:05";
-const MANUAL_FADE_REASONS = [WakeReason.ACTION, WakeReason.BOOT];
+// A RETRY can directly precede a tap, whose Off must not inherit a long fade.
+const MANUAL_FADE_REASONS = [WakeReason.ACTION, WakeReason.BOOT, WakeReason.RETRY];
 
 const refreshSunCache =
     (now) =>
