@@ -4,8 +4,13 @@
 }
 
 /* Gesture Handler 3 drops its touchAction prop on the web, which blocks touch scrolling. */
-[style*="touch-action: none"]:not(:has(> [data-testid^="drag-handle"])) {
+[style*="touch-action: none"] {
     touch-action: pan-y !important;
+}
+
+/* Otherwise a quick drag starts a browser scroll before the sortable list can block it. */
+[data-testid^="drag-handle"] {
+    touch-action: none;
 }
 
 .status-bar {

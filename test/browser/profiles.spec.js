@@ -59,6 +59,8 @@ test("holding a dragged row at the edge scrolls a long list", async ({ page, pho
     const profiles = createManyProfiles(30);
     await phone.reset({ stored: { profiles } });
     await openTab(page, "Profiles");
+    // Waits for the rows that render in the background.
+    await getRadio(page, profiles.at(-1).name).click({ trial: true });
     const start = await getCenter(page.getByTestId(`drag-handle-${profiles[0].name}`));
     const pointer = await createPointer(page, "touch");
     await pointer.down(start);

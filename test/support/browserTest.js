@@ -20,7 +20,7 @@ export async function connectPhone(page) {
 export const test = baseTest.extend({
     async phone({ page }, provide) {
         const errors = [];
-        page.on("pageerror", (error) => errors.push(error.message));
+        page.on("pageerror", (error) => errors.push(error.stack));
         page.on("console", (message) => {
             if (message.type() === "error") errors.push(message.text());
         });

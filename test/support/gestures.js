@@ -1,3 +1,8 @@
+const TOUCH_HOLD_FRAME_COUNT = 5;
+
+export const waitForFrame = (page) =>
+    page.evaluate(() => new Promise(requestAnimationFrame));
+
 export async function getCenter(locator) {
     // A trial click waits until the element has stopped moving and receives input.
     await locator.click({ trial: true });
@@ -26,7 +31,13 @@ export async function createPointer(page, pointerType) {
     const sendTouch = (type, touchPoints) =>
         session.send("Input.dispatchTouchEvent", { type, touchPoints });
     return {
-        down: (point) => sendTouch("touchStart", [point]),
+        async down(point) {
+            await sendTouch("touchStart", [point]);
+            // The sortable list adds its touchmove listener a few frames after touch-down.
+            for (let frame = 0; frame < TOUCH_HOLD_FRAME_COUNT; frame += 1) {
+                await waitForFrame(page);
+            }
+        },
         move: (point) => sendTouch("touchMove", [point]),
         up: () => sendTouch("touchEnd", [])
     };
