@@ -47,6 +47,15 @@ test("TalkBack's increment action moves a slider by one step", async () => {
     expect(phone.look().stored.custom.colorTempK).toBe(3100);
 });
 
+test("a focused name field does not select its text again", async () => {
+    await openTab("Profiles");
+    await fireEvent.press(screen.getByRole("button", { name: "Options for Movie" }));
+    await fireEvent.press(screen.getByRole("menuitem", { name: /Rename/ }));
+    const field = screen.getByDisplayValue("Movie");
+    await fireEvent(field, "focus");
+    expect(field).toHaveProp("selectTextOnFocus", false);
+});
+
 test("a slider step renders neither the other sliders nor the other tabs", async () => {
     for (const name of ["Profiles", "Schedule", "Settings", "Home"]) await openTab(name);
     Text.mockClear();

@@ -97,7 +97,6 @@ const SavedProfileList = ({ scrollRef }) => {
             )}
             {profileToRename && (
                 <TextDialog
-                    selectTextOnFocus
                     title="Rename profile"
                     label="Profile name"
                     hint={`Up to ${MAX_NAME_LENGTH} characters`}

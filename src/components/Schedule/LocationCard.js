@@ -97,7 +97,6 @@ const LocationCard = () => {
             </ButtonRow>
             {isDialogOpen && (
                 <TextDialog
-                    selectTextOnFocus
                     autoCorrect={false}
                     title="Enter coordinates"
                     label="Coordinates"
