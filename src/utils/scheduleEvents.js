@@ -46,7 +46,8 @@ function findSurroundingEvents(listEvents, now) {
 
 /**
  * Returns {pastEvents, futureEvents, isPolar} with events in chronological order, or null
- * if the schedule has none (mode "off", or mode "sun" without coordinates).
+ * if the schedule has none (mode "off", or mode "sun" without coordinates). Mode "sun"
+ * adds `sunToday`, the result of getSunTimesToday.
  */
 export function getTimeline({ schedule, sun }, now, zone) {
     if (schedule.mode === "custom") {
@@ -54,10 +55,11 @@ export function getTimeline({ schedule, sun }, now, zone) {
         return { ...findSurroundingEvents(listEvents, now), isPolar: false };
     }
     if (schedule.mode === "sun" && hasCoordinates(sun)) {
-        const { sunrise, sunset } = getSunTimesToday(sun, now, zone);
+        const sunToday = getSunTimesToday(sun, now, zone);
         return {
             ...findSurroundingEvents((dayIndex) => listSunEvents(sun, dayIndex), now),
-            isPolar: sunrise === null && sunset === null
+            isPolar: sunToday.sunrise === null && sunToday.sunset === null,
+            sunToday
         };
     }
     return null;

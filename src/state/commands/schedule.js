@@ -8,7 +8,6 @@ import {
 } from "@/utils/localTime";
 import { createScheduleRecord, decideSwitch } from "@/utils/scheduleDecision";
 import { getTimeline } from "@/utils/scheduleEvents";
-import { getSunTimesToday } from "@/utils/sun";
 
 import { selectIsDenied } from "../selectors";
 import { filterChanged } from "../slices/filter";
@@ -23,10 +22,9 @@ const SUN_REFRESH_TIME = "00:05";
 const MANUAL_FADE_REASONS = [WakeReason.ACTION, WakeReason.BOOT, WakeReason.RETRY];
 
 const refreshSunCache =
-    (now) =>
+    ({ sunrise, sunset, isPolarNight }, now) =>
     (dispatch, getState, { time }) => {
         const { sun, session } = getState();
-        const { sunrise, sunset, isPolarNight } = getSunTimesToday(sun, now, time);
         dispatch(sessionChanged({ isPolarNight }));
         dispatch(
             sunChanged({
@@ -94,7 +92,7 @@ const evaluateSchedule =
         dispatch(
             sessionChanged({ upcoming: describeUpcoming(timeline, state, now, time) })
         );
-        if (state.schedule.mode === "sun") dispatch(refreshSunCache(now));
+        if (timeline.sunToday) dispatch(refreshSunCache(timeline.sunToday, now));
     };
 
 /**
